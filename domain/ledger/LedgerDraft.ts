@@ -1,0 +1,96 @@
+import { getOrInsert } from '../collections/maps';
+import { getFieldValue, isTombstone } from '../records/rows';
+import type { Row, StoredRow, Tombstone } from '../records/schema';
+import { mapTables, type TableName } from '../records/tableNames';
+import type { RecordSet } from '../writes/write';
+import {
+  findShardRows,
+  getShardKey,
+  getTombstoneShardKey,
+  type Ledger,
+  type Shard,
+  type ShardedTable,
+} from './ledger';
+
+/** A copy-on-write view of one sharded table. */
+class TableDraft<Value> {
+  shards: ShardedTable<Value>;
+  readonly copiedShards = new Map<string, Map<string, Value>>();
+
+  constructor(shards: ShardedTable<Value>) {
+    this.shards = shards;
+  }
+
+  getWritableShard(shardKey: string): Map<string, Value> {
+    return getOrInsert(this.copiedShards, shardKey, () => {
+      const copy = new Map(this.shards.get(shardKey));
+      this.shards = new Map<string, Shard<Value>>(this.shards).set(shardKey, copy);
+      return copy;
+    });
+  }
+
+  findValue(id: string): Value | undefined {
+    for (const shard of this.shards.values()) {
+      const value = shard.get(id);
+      if (value) return value;
+    }
+    return undefined;
+  }
+
+  /** After this, a write copies its shard again, so the returned table never changes. */
+  takeSnapshot(): ShardedTable<Value> {
+    if (this.copiedShards.size > 0) {
+      this.shards = new Map([...this.shards].filter(([, shard]) => shard.size > 0));
+      this.copiedShards.clear();
+    }
+    return this.shards;
+  }
+}
+
+/** Derives a new ledger from an old one, sharing every shard that it does not write to. */
+export class LedgerDraft implements RecordSet {
+  private readonly tables: Record<TableName, TableDraft<Row>>;
+  private readonly tombstones: Record<TableName, TableDraft<Tombstone>>;
+
+  constructor(private readonly base: Ledger) {
+    this.tables = mapTables((table) => new TableDraft<Row>(base.tables[table]));
+    this.tombstones = mapTables((table) => new TableDraft(base.tombstones[table]));
+  }
+
+  getRow<Table extends TableName>(table: Table, id: string): StoredRow<Table> | undefined {
+    return (
+      this.tombstones[table].shards.get(getTombstoneShardKey(id))?.get(id) ??
+      (this.tables[table].findValue(id) as Row<Table> | undefined)
+    );
+  }
+
+  findRows<Table extends TableName>(table: Table, field: string, value: string): Row<Table>[] {
+    const { shards, copiedShards } = this.tables[table];
+    return [...shards].flatMap(([shardKey, shard]) =>
+      // A copied shard is still changing, so it must not be given a cached index.
+      copiedShards.has(shardKey)
+        ? [...shard.values()].filter((row) => getFieldValue(row, field) === value)
+        : findShardRows(shard, field, value),
+    ) as Row<Table>[];
+  }
+
+  putRow(table: TableName, row: StoredRow): void {
+    const previous = this.getRow(table, row.id);
+    if (previous) this.getShardFor(table, previous).delete(row.id);
+    this.getShardFor(table, row).set(row.id, row);
+  }
+
+  toLedger(): Ledger {
+    return {
+      ...this.base,
+      tables: mapTables((table) => this.tables[table].takeSnapshot()) as Ledger['tables'],
+      tombstones: mapTables((table) => this.tombstones[table].takeSnapshot()),
+    };
+  }
+
+  private getShardFor(table: TableName, row: StoredRow): Map<string, StoredRow> {
+    return isTombstone(row)
+      ? this.tombstones[table].getWritableShard(getTombstoneShardKey(row.id))
+      : this.tables[table].getWritableShard(getShardKey(table, row));
+  }
+}
