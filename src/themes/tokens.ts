@@ -1,0 +1,53 @@
+/** Every distance, in points. */
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  /** Between form fields, and a card's vertical padding. */
+  field: 14,
+  lg: 16,
+  /** The screen's side margin, and the gap between sections. */
+  gutter: 20,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const radius = {
+  swatch: 3,
+  field: 12,
+  iconTile: 14,
+  chip: 16,
+  card: 18,
+  sheet: 20,
+  pill: 999,
+} as const;
+
+export const borderWidth = { container: 1, control: 1.5, ring: 2 } as const;
+
+export const size = {
+  touchTarget: 44,
+  compactButton: 48,
+  field: 52,
+  button: 54,
+  addButton: 58,
+  settingsRow: 62,
+  listRow: 68,
+  progressBar: 8,
+  swatch: 9,
+  arch: 48,
+  dialogWidth: 360,
+  /** The width of the app on a wide window. */
+  columnWidth: 560,
+} as const;
+
+export const iconSize = { xs: 14, sm: 16, md: 20, lg: 24, xl: 28, xxl: 34 } as const;
+
+export const opacity = { disabled: 0.4, pressed: 0.75, sheetScrim: 0.5, dialogScrim: 0.8 } as const;
+
+export const motion = {
+  sheetDurationMs: 250,
+  fadeDurationMs: 150,
+  thumbSpring: { damping: 20, stiffness: 220, mass: 0.7 },
+  pressedScale: 0.92,
+} as const;

@@ -1,0 +1,44 @@
+import type { TextStyle } from 'react-native';
+
+/** Each weight is its own family, because Android does not select a custom font by weight. */
+export const fontFamily = {
+  medium: 'PlusJakartaSans_500Medium',
+  semiBold: 'PlusJakartaSans_600SemiBold',
+  bold: 'PlusJakartaSans_700Bold',
+  extraBold: 'PlusJakartaSans_800ExtraBold',
+} as const;
+
+function defineStyle(
+  weight: keyof typeof fontFamily,
+  fontSize: number,
+  lineHeight: number,
+  letterSpacing = 0,
+): TextStyle & { fontSize: number } {
+  return { fontFamily: fontFamily[weight], fontSize, lineHeight, letterSpacing };
+}
+
+const tabularDigits: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export const typography = {
+  amountInput: { ...tabularDigits, ...defineStyle('bold', 48, 62, -1.44) },
+  headline: { ...tabularDigits, ...defineStyle('extraBold', 40, 48, -1.4) },
+  screenTitle: defineStyle('extraBold', 30, 38, -0.9),
+  greeting: defineStyle('medium', 21, 28, -0.4),
+  title: defineStyle('bold', 20, 26, -0.2),
+  heading: defineStyle('extraBold', 19, 24, -0.2),
+  figure: { ...tabularDigits, ...defineStyle('extraBold', 19, 24, -0.38) },
+  key: defineStyle('semiBold', 21, 26),
+  rowTitle: defineStyle('semiBold', 16, 21),
+  rowAmount: { ...tabularDigits, ...defineStyle('extraBold', 16, 21) },
+  // A TextInput with a line height draws its text off-centre on iOS.
+  input: { fontFamily: fontFamily.medium, fontSize: 16 },
+  button: defineStyle('bold', 15, 20),
+  body: defineStyle('medium', 15, 22),
+  chip: defineStyle('semiBold', 14, 19),
+  caption: defineStyle('medium', 13, 18),
+  strongCaption: { ...tabularDigits, ...defineStyle('bold', 13, 18) },
+  label: { ...defineStyle('bold', 11, 15, 1.43), textTransform: 'uppercase' },
+  badge: defineStyle('bold', 11, 15),
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
