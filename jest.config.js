@@ -1,10 +1,83 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// A zone with daylight saving time. Jest's workers inherit it.
+process.env.TZ = 'Europe/London';
+
+/** Prefixes of the packages that publish only ES modules, which Jest has to transform. */
+const ESM_PACKAGES = [
+  '@borewit/',
+  '@exodus/bytes',
+  '@tokenizer/',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'file-type',
+  'htmlparser2',
+  'jose',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+];
+
+/** Prefixes of the packages that publish source for Metro to transform. */
+const METRO_PACKAGES = [
+  '@expo',
+  '@gorhom/',
+  '@react-native',
+  '@react-navigation/',
+  '@shopify/',
+  'd3-',
+  'expo',
+  'internmap',
+  'react-native',
+  'standard-navigation',
+  'victory-native',
+];
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const MODULE_ALIASES = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+function ignorePackagesExcept(prefixes) {
+  return `/node_modules/(?!(.*/node_modules/)?(${prefixes.join('|')}))`;
+}
+
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/phone/'],
+  transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [ignorePackagesExcept(ESM_PACKAGES)],
+  moduleNameMapper: MODULE_ALIASES,
+};
+
+function definePhoneProject(platform, preset) {
+  const [transformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  // Metro sets `supportsReactCompiler` from app.json, so the tests run the code that ships.
+  const transform = [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/phone/**/*.test.ts'],
+    transform: { [SOURCE_PATTERN]: transform, '\\.mjs$': transform },
+    transformIgnorePatterns: [
+      ignorePackagesExcept([...ESM_PACKAGES, ...METRO_PACKAGES]),
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-worklets/plugin/',
+    ],
+    moduleNameMapper: MODULE_ALIASES,
+    resolver: '<rootDir>/test/phone/support/resolver.js',
+    setupFiles: ['<rootDir>/test/phone/support/nativeMocks.ts'],
+  };
+}
+
 module.exports = {
+  testTimeout: 60_000,
   projects: [
-    {
-      displayName: 'node',
-      testMatch: ['<rootDir>/{domain,server,src,test,dev}/**/*.test.ts'],
-      transform: { '\\.[jt]s$': '@swc/jest' },
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    },
+    nodeProject,
+    definePhoneProject('ios', iosPreset),
+    definePhoneProject('android', androidPreset),
   ],
 };
