@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const phoneConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
