@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { Brand } from 'ts-brand';
 
 /** A calendar day, `YYYY-MM-DD`. It has no time zone, and compares with `<`. */
@@ -27,7 +26,8 @@ export function isDay(text: string): text is Day {
 
 /** The day on which `time` falls in the device's time zone. */
 export function getLocalDay(time: Date | number | string): Day {
-  return dayjs(time).format('YYYY-MM-DD') as Day;
+  const date = new Date(time);
+  return convertUtcToDay(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
 export function getYear(dayOrMonth: string): number {

@@ -1,0 +1,125 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { ErrorDetail } from '@waypurse/domain/api/contract';
+import type { Day } from '@waypurse/domain/calendar/day';
+import { addMonths, getCalendarMonth, type Month } from '@waypurse/domain/calendar/month';
+import { EMPTY_LEDGER, type Ledger } from '@waypurse/domain/ledger/ledger';
+import { isDerivedId } from '@waypurse/domain/records/ids';
+
+import type { Cursors, LedgerCache } from './LedgerCache';
+import { overlayQueue } from './overlay';
+import type { PullState } from './pull';
+import { ledgerQuery, type LedgerState, queueQuery } from './queries';
+import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
+import type { WriteQueue } from './WriteQueue';
+
+// Home compares this period with the three before it, and a period can start in the month before.
+const EARLIER_MONTHS_AT_START = 4;
+
+/** Whether the entry's effect is the same without the tombstones and the older expenses. */
+function isIndependentOfHistory(entry: QueueEntry, firstLoadedMonth: Month): boolean {
+  return (
+    isRejected(entry) ||
+    entry.writes.every(
+      ({ op, table, row }) =>
+        op === 'create' &&
+        !isDerivedId(String(row.id)) &&
+        (table !== 'expenses' || String(row.date) >= addMonths(firstLoadedMonth, 1)),
+    )
+  );
+}
+
+/** Keeps one account's confirmed rows and queue, on disk and in React Query. */
+export class LedgerStore {
+  private cursors: Cursors = {};
+  private historyLoad: Promise<void> | null = null;
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly cache: LedgerCache,
+    private readonly queue: WriteQueue,
+  ) {}
+
+  getState(): LedgerState | null {
+    return this.queryClient.getQueryData(ledgerQuery.queryKey) ?? null;
+  }
+
+  listEntries(): readonly QueueEntry[] {
+    return this.queue.entries;
+  }
+
+  /** Reads what the first screen needs. The ledger may be partial until `loadHistory` resolves. */
+  async loadRecent(today: Day): Promise<void> {
+    const manifest = await this.cache.readManifest();
+    this.cursors = manifest?.cursors ?? {};
+    await this.queue.loadEntries(manifest?.confirmedEntryIds ?? []);
+    const firstMonth = addMonths(getCalendarMonth(today), -EARLIER_MONTHS_AT_START);
+    const canDefer = this.queue.entries.every((entry) => isIndependentOfHistory(entry, firstMonth));
+    this.publishState(await this.cache.readLedger(canDefer ? firstMonth : undefined));
+  }
+
+  async loadHistory(): Promise<void> {
+    if (!this.getState()?.confirmed.partial) return;
+    this.historyLoad ??= this.cache
+      .readLedger()
+      .then((confirmed) => this.publishState(confirmed))
+      .finally(() => {
+        this.historyLoad = null;
+      });
+    await this.historyLoad;
+  }
+
+  /**
+   * Stores new entries. `preview` is the visible ledger before and after them, which spares laying
+   * the whole queue over again unless a pull landed meanwhile.
+   */
+  async appendEntries(
+    entries: readonly Omit<QueueEntry, 'sequence'>[],
+    preview: { before: Ledger; after: Ledger },
+    onEntryStored?: (index: number) => Promise<void>,
+  ): Promise<void> {
+    await this.queue.appendEntries(entries, onEntryStored);
+    const state = this.getState();
+    const isPreviewCurrent = state?.visible === preview.before;
+    this.publishState(state?.confirmed ?? null, isPreviewCurrent ? preview.after : undefined);
+  }
+
+  async rejectEntry(entry: QueueEntry, rejection: ErrorDetail): Promise<RejectedEntry> {
+    const rejected = await this.queue.rejectEntry(entry, rejection);
+    this.publishState(this.getState()?.confirmed ?? null);
+    return rejected;
+  }
+
+  async dismissEntry(entry: RejectedEntry): Promise<void> {
+    await this.queue.removeEntries([entry.id]);
+    this.queryClient.setQueryData(queueQuery.queryKey, this.queue.entries);
+  }
+
+  /** Where the next pull starts. Without a usable cache, that is the beginning. */
+  getPullState(): PullState {
+    const confirmed = this.getState()?.confirmed;
+    return confirmed
+      ? { confirmed, cursors: this.cursors }
+      : { confirmed: EMPTY_LEDGER, cursors: {} };
+  }
+
+  /** Stores a pull, then drops the entries that the server had accepted before it began. */
+  async storePull(pulled: PullState, confirmedEntryIds: string[]): Promise<void> {
+    try {
+      await this.cache.writeState({ ...pulled, confirmedEntryIds });
+      await this.queue.removeEntries(confirmedEntryIds);
+      this.cursors = pulled.cursors;
+      this.publishState(pulled.confirmed);
+    } finally {
+      await this.cache.removeUnlistedShards();
+    }
+  }
+
+  private publishState(confirmed: Ledger | null, visible?: Ledger): void {
+    const { entries } = this.queue;
+    this.queryClient.setQueryData(
+      ledgerQuery.queryKey,
+      confirmed && { confirmed, visible: visible ?? overlayQueue(confirmed, entries) },
+    );
+    this.queryClient.setQueryData(queueQuery.queryKey, entries);
+  }
+}

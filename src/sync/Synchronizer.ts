@@ -1,0 +1,113 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { SyncApi } from '@/api/backend';
+import { ApiError, NetworkError } from '@/api/errors';
+
+import { getRetryDelayMs } from './backoff';
+import type { LedgerStore } from './LedgerStore';
+import { pullChanges } from './pull';
+import { pushNextBatch } from './push';
+import { type SyncActivity, syncActivityQuery } from './queries';
+import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
+import { Mutex } from './scheduling';
+
+function classifyFailure(error: unknown): SyncActivity['failure'] {
+  if (error instanceof NetworkError) return 'offline';
+  return error instanceof ApiError ? 'server' : 'storage';
+}
+
+/** Runs one sync at a time: push in order, then pull. A failed sync is repeated with backoff. */
+export class Synchronizer {
+  private readonly mutex = new Mutex();
+  private readonly rejectionListeners = new Set<(entry: RejectedEntry) => void>();
+  /** Accepted by the server. They stay queued, and so visible, until a pull has their rows. */
+  private readonly acceptedEntryIds = new Set<string>();
+  private queuedRun: Promise<boolean> | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private failure: SyncActivity['failure'] = null;
+  private failureCount = 0;
+  private isStopped = false;
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly store: LedgerStore,
+    private readonly api: SyncApi,
+  ) {}
+
+  /** Resolves, with whether it succeeded, when a sync that began after this call has ended. */
+  readonly requestSync = (): Promise<boolean> => {
+    this.queuedRun ??= this.mutex.runExclusive(() => {
+      this.queuedRun = null;
+      return this.runSync();
+    });
+    return this.queuedRun;
+  };
+
+  subscribeToRejections(listener: (entry: RejectedEntry) => void): () => void {
+    this.rejectionListeners.add(listener);
+    return () => this.rejectionListeners.delete(listener);
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private async runSync(): Promise<boolean> {
+    if (this.isStopped) return false;
+    clearTimeout(this.retryTimer);
+    this.publishActivity(true);
+    try {
+      await this.store.loadHistory();
+      await this.pushQueue();
+      await this.pullRows();
+      this.failure = null;
+      this.failureCount = 0;
+    } catch (error) {
+      this.failure = classifyFailure(error);
+      this.scheduleRetry();
+    }
+    this.publishActivity(false);
+    return this.failure === null;
+  }
+
+  private listUnsentEntries(): QueueEntry[] {
+    return this.store
+      .listEntries()
+      .filter((entry) => !isRejected(entry) && !this.acceptedEntryIds.has(entry.id));
+  }
+
+  private async pushQueue(): Promise<void> {
+    while (!this.isStopped && this.listUnsentEntries().length > 0) {
+      for (const { entry, rejection } of await pushNextBatch(this.api, this.listUnsentEntries())) {
+        if (rejection) {
+          const rejected = await this.store.rejectEntry(entry, rejection);
+          for (const listener of this.rejectionListeners) listener(rejected);
+        } else {
+          this.acceptedEntryIds.add(entry.id);
+        }
+      }
+    }
+  }
+
+  private async pullRows(): Promise<void> {
+    const state = this.store.getPullState();
+    const pulled = await pullChanges(this.api, state);
+    if (pulled === state && this.acceptedEntryIds.size === 0) return;
+    await this.store.storePull(pulled, [...this.acceptedEntryIds]);
+    this.acceptedEntryIds.clear();
+  }
+
+  private scheduleRetry(): void {
+    if (this.isStopped) return;
+    this.failureCount += 1;
+    this.retryTimer = setTimeout(
+      this.requestSync,
+      getRetryDelayMs(this.failureCount, Math.random()),
+    );
+  }
+
+  private publishActivity(isSyncing: boolean): void {
+    this.queryClient.setQueryData(syncActivityQuery.queryKey, { isSyncing, failure: this.failure });
+  }
+}
