@@ -12,6 +12,14 @@ export class MemoryStorage implements KeyValueStorage {
 
   constructor(readonly values = new Map<string, string>()) {}
 
+  /** Lets `writeCount` more writes succeed, then fails every write, as a crash or full disk does. */
+  failAfterWrites(writeCount: number) {
+    let remaining = writeCount;
+    this.beforeWrite = () => {
+      if (remaining-- <= 0) throw new Error('The disk is full');
+    };
+  }
+
   async getAllKeys() {
     return [...this.values.keys()];
   }
