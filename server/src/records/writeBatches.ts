@@ -1,0 +1,77 @@
+import type { Instant } from '@waypurse/domain/calendar/instant';
+import { RecordError } from '@waypurse/domain/records/validation';
+import { applyAction } from '@waypurse/domain/writes/applyAction';
+import { type RecordSet, scaleAction } from '@waypurse/domain/writes/write';
+
+import { createFieldError } from '../http/ApiError';
+import type { RecordTransaction, SyncedRow } from '../store/store';
+import { createRowParser, dateWrites, parseAction, type ParsedAction } from './parseAction';
+import type { Batch } from './parseBatch';
+import { RecordWriter } from './RecordWriter';
+
+/** A refusal is a value here, so that it leaves the transaction's other actions unaffected. */
+type Outcome<Value> = Value | RecordError;
+
+/** For each action, the stored rows of its writes. */
+export type BatchOutcome = Outcome<Outcome<SyncedRow[]>[]>;
+
+function isAccepted<Value>(outcome: Outcome<Value>): outcome is Value {
+  return !(outcome instanceof RecordError);
+}
+
+/** Transforms each accepted value. A RecordError that `transform` throws becomes its outcome. */
+function mapOutcomes<Input, Output>(
+  outcomes: Outcome<Input>[],
+  transform: (input: Input) => Output,
+): Outcome<Output>[] {
+  return outcomes.map((outcome) => {
+    try {
+      return isAccepted(outcome) ? transform(outcome) : outcome;
+    } catch (error) {
+      if (error instanceof RecordError) return error;
+      throw error;
+    }
+  });
+}
+
+function parseActions(batch: Batch, accountDigits: number, now: Instant): Outcome<ParsedAction>[] {
+  const { actions, minorDigits = accountDigits } = batch;
+  if (minorDigits > accountDigits) {
+    throw createFieldError('minorDigits', `Must be at most the account’s ${accountDigits}`);
+  }
+  const parser = createRowParser(now, minorDigits);
+  return mapOutcomes(actions, (action) =>
+    scaleAction(parseAction(parser, action, now), minorDigits, accountDigits),
+  );
+}
+
+function applyParsedAction(
+  writer: RecordWriter,
+  records: RecordSet,
+  action: ParsedAction,
+): SyncedRow[] {
+  applyAction(records, dateWrites(records, action));
+  return action.flatMap(({ table, row }) => {
+    const stored = records.getRow(table, row.id);
+    return stored ? writer.attachStamp(table, stored) : [];
+  });
+}
+
+/** Validates and applies the batches of one account, in order. */
+export async function writeBatches(
+  transaction: RecordTransaction,
+  batches: Batch[],
+  now: Instant,
+): Promise<BatchOutcome[]> {
+  const { minorDigits } = transaction.syncState;
+  const parsedBatches = mapOutcomes(batches, (batch) => parseActions(batch, minorDigits, now));
+  const validActions = parsedBatches.filter(isAccepted).flat().filter(isAccepted);
+
+  const writer = new RecordWriter(transaction, now);
+  await writer.preloadRows(validActions.flat());
+  return writer.writeChanges((records) =>
+    mapOutcomes(parsedBatches, (actions) =>
+      mapOutcomes(actions, (action) => applyParsedAction(writer, records, action)),
+    ),
+  );
+}
