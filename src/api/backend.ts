@@ -16,7 +16,8 @@ export interface Credentials {
 
 export interface AuthApi {
   signUp(details: Credentials & { currency: string }): Promise<SessionResponse>;
-  signIn(credentials: Credentials): Promise<SessionResponse>;
+  /** A valid `refreshToken` exempts this phone from the limit that others' guesses can exhaust. */
+  signIn(credentials: Credentials & { refreshToken?: string }): Promise<SessionResponse>;
   refreshSession(refreshToken: string): Promise<SessionResponse>;
   revokeSession(refreshToken: string): Promise<void>;
   requestResetCode(email: string): Promise<void>;

@@ -49,7 +49,7 @@ export class Session {
   async restoreSession(): Promise<void> {
     try {
       const stored = await readSession(this.parts.device);
-      if (stored?.tokens) await this.activateSession(stored, stored.tokens, 'restored');
+      if (stored && !stored.isSuspended) await this.activateSession(stored, 'restored');
       else this.setState({ status: 'signedOut', email: stored?.email });
     } catch {
       this.setState({ status: 'unavailable' });
@@ -57,7 +57,10 @@ export class Session {
   }
 
   async signIn(credentials: Credentials): Promise<void> {
-    await this.startSession(await this.authApi.signIn(credentials), 'signIn');
+    const suspended = await readSession(this.parts.device);
+    const refreshToken = suspended?.tokens.refreshToken;
+    await this.startSession(await this.authApi.signIn({ ...credentials, refreshToken }), 'signIn');
+    this.revokeTokens(suspended?.tokens);
   }
 
   async signUp(details: Credentials & { currency: string }): Promise<void> {
@@ -76,17 +79,16 @@ export class Session {
 
   /** Wipes the user's data from the phone, unsynced changes included: sync and ask first. */
   async signOut(): Promise<void> {
-    this.revokeTokens();
+    this.revokeTokens(this.active?.stored.tokens);
     await this.wipeSession();
   }
 
   /** Returns to sign-in, keeping the cache and the queue for the same user's return. */
   async suspendSession(reason: SignedOutReason): Promise<void> {
-    if (reason !== 'expired') this.revokeTokens();
     const stored = this.closeAccount();
     if (!stored) return;
     try {
-      await updateSession(this.parts.device, { ...stored, tokens: null });
+      await updateSession(this.parts.device, { ...stored, isSuspended: true });
     } finally {
       this.setState({ status: 'signedOut', reason, email: stored.email });
     }
@@ -117,18 +119,17 @@ export class Session {
   ): Promise<void> {
     const stored = { userId: user.id, email: user.email, tokens: { accessToken, refreshToken } };
     await writeNewSession(this.parts.device, stored);
-    await this.activateSession(stored, stored.tokens, origin);
+    await this.activateSession(stored, origin);
   }
 
   private async activateSession(
     stored: StoredSession,
-    initialTokens: Tokens,
     origin: SignedInState['origin'],
   ): Promise<void> {
     const { device, getTime } = this.parts;
     // A reply can arrive after its session has ended, and must not touch the next session.
     const isActive = (): boolean => this.active?.stored === stored;
-    const send = createAuthorizedTransport(this.parts.send, initialTokens, {
+    const send = createAuthorizedTransport(this.parts.send, stored.tokens, {
       onTokensRefreshed: async (tokens) => {
         stored.tokens = tokens;
         if (isActive()) await updateSession(device, stored);
@@ -144,8 +145,7 @@ export class Session {
     this.setState({ status: 'signedIn', account, origin });
   }
 
-  private revokeTokens(): void {
-    const tokens = this.active?.stored.tokens;
+  private revokeTokens(tokens: Tokens | undefined): void {
     // Signing out works offline too: the phone forgets the token, which then expires unused.
     if (tokens) this.authApi.revokeSession(tokens.refreshToken).catch(() => undefined);
   }

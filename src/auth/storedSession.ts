@@ -8,8 +8,9 @@ const INSTALLED_KEY = 'installed';
 export interface StoredSession {
   userId: string;
   email: string;
-  /** Null once the session has ended while the user's data stays, waiting for them to sign in. */
-  tokens: Tokens | null;
+  tokens: Tokens;
+  /** The user's data stays on the phone, and opens only after they sign in again. */
+  isSuspended?: boolean;
 }
 
 export async function readSession({

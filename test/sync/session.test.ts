@@ -1,0 +1,96 @@
+import { createAccountApi, createSyncApi } from '@/api/httpBackend';
+
+import { createCredentials, setUpPhones } from './setUpPhones';
+
+const context = setUpPhones();
+const HOUR_MS = 3_600_000;
+
+/** Queues an expense on `phone`, then ends its session from the other phone. */
+async function expireWithQueuedExpense({ phone, otherPhone, credentials }) {
+  phone.goOffline();
+  await phone.addRow('expenses');
+  const { password } = credentials;
+  await createAccountApi(otherPhone.account.send).changePassword(password, password);
+  phone.goOnline();
+  await phone.sync();
+}
+
+test('requests that meet an expired access token share one refresh', async () => {
+  const { phone, server } = context;
+  server.clock.advanceBy(HOUR_MS);
+  const api = createSyncApi(phone.account.send);
+  await Promise.all([api.fetchChanges(), api.fetchChanges(), api.fetchChanges()]);
+  expect(phone.requestedUrls.filter((url) => url === '/auth/refresh')).toHaveLength(1);
+});
+
+test('refreshed tokens survive a restart', async () => {
+  const { phone, server } = context;
+  for (let refreshCount = 0; refreshCount < 3; refreshCount++) {
+    server.clock.advanceBy(HOUR_MS);
+    await phone.sync();
+  }
+  await phone.restart();
+  server.clock.advanceBy(HOUR_MS);
+  expect(await phone.sync()).toBe(true);
+});
+
+test('a refused refresh returns the user to sign-in', async () => {
+  await expireWithQueuedExpense(context);
+  expect(context.phone.state).toEqual({
+    status: 'signedOut',
+    reason: 'expired',
+    email: context.credentials.email,
+  });
+});
+
+test('an offline expense survives a restart and an expired session, and arrives once', async () => {
+  const { phone, credentials } = context;
+  await expireWithQueuedExpense(context);
+  await phone.restart();
+  await phone.session.signIn(credentials);
+  await phone.sync();
+  expect(await context.fetchServerRows('expenses')).toHaveLength(1);
+});
+
+test('one user’s queue is never sent as the next user', async () => {
+  const { phone } = context;
+  await expireWithQueuedExpense(context);
+  await phone.session.signUp({ ...createCredentials(), currency: 'GBP' });
+  await phone.sync();
+  expect(phone.listRows('expenses')).toEqual([]);
+});
+
+test('a suspended session stays signed out after a restart', async () => {
+  const { phone } = context;
+  await phone.session.suspendSession('passwordRequired');
+  await phone.restart();
+  expect(phone.state.status).toBe('signedOut');
+});
+
+test.each([
+  ['signing out', ({ phone }) => phone.session.signOut()],
+  [
+    'deleting the account',
+    ({ phone, credentials }) => phone.session.deleteAccount(credentials.password),
+  ],
+  [
+    'the account’s deletion on another phone',
+    async ({ phone, otherPhone, credentials }) => {
+      await otherPhone.session.deleteAccount(credentials.password);
+      await phone.sync();
+    },
+  ],
+])('%s leaves nothing of the user on the phone', async (_name, endSession) => {
+  await endSession(context);
+  const { storage, secrets } = context.phone.device;
+  expect([...storage.values.keys(), ...secrets.values.keys()]).toEqual(['installed']);
+});
+
+test('a keychain that cannot be read means try later, not signed out', async () => {
+  const { phone } = context;
+  jest.spyOn(phone.device.secrets, 'getSecret').mockRejectedValueOnce(new Error('Locked'));
+  await phone.session.restoreSession();
+  expect(phone.state.status).toBe('unavailable');
+  await phone.session.restoreSession();
+  expect(phone.state.status).toBe('signedIn');
+});
