@@ -5,26 +5,31 @@ import path from 'node:path';
 export const DEV_DIRECTORY = __dirname;
 export const ROOT_DIRECTORY = path.dirname(DEV_DIRECTORY);
 
-type Variables = Record<string, string>;
+interface ExpoCommand {
+  projectDirectory: string;
+  args: string[];
+  variables?: Record<string, string>;
+}
 
-/** Starts the Expo CLI with no network access and no prompts. */
-export function spawnExpo(args: string[], variables: Variables = {}): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: ROOT_DIRECTORY,
+/** Starts the Expo CLI with no network access and no prompts. It stops when this process exits. */
+export function spawnExpo({ projectDirectory, args, variables }: ExpoCommand): ChildProcess {
+  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: projectDirectory,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
-      BROWSER: 'none',
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       ...variables,
     },
   });
+  process.once('exit', () => child.kill());
+  return child;
 }
 
 /** Runs an Expo command to its end. Rejects if it fails. */
-export async function runExpo(args: string[], variables?: Variables): Promise<void> {
-  const [exitCode] = await once(spawnExpo(args, variables), 'exit');
-  if (exitCode !== 0) throw new Error(`expo ${args[0]} exited with code ${exitCode}`);
+export async function runExpo(command: ExpoCommand): Promise<void> {
+  const [exitCode] = await once(spawnExpo(command), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${command.args[0]} exited with code ${exitCode}`);
 }

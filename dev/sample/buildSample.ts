@@ -1,0 +1,15 @@
+import type { Instant } from '@waypurse/domain/calendar/instant';
+
+import { addBudgets } from './budgets';
+import { addEverydayExpenses } from './everydayExpenses';
+import { addMonthlyBills } from './monthlyBills';
+import { SampleBuilder } from './SampleBuilder';
+
+/** A year of one person's records in the UK, up to `now`. Every merchant is invented. */
+export function buildSample(now: Instant): SampleBuilder {
+  const sample = new SampleBuilder(now);
+  addMonthlyBills(sample);
+  addEverydayExpenses(sample);
+  addBudgets(sample);
+  return sample;
+}
