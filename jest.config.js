@@ -38,7 +38,11 @@ const METRO_PACKAGES = [
 ];
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
-const MODULE_ALIASES = { '^@/(.*)$': '<rootDir>/src/$1' };
+const MODULE_ALIASES = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  // Its `exports` has no condition that Jest's `require` matches.
+  '^file-type$': require.resolve('file-type'),
+};
 
 function ignorePackagesExcept(prefixes) {
   return `/node_modules/(?!(.*/node_modules/)?(${prefixes.join('|')}))`;
