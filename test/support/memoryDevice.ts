@@ -13,10 +13,12 @@ export class MemoryStorage implements KeyValueStorage {
   constructor(readonly values = new Map<string, string>()) {}
 
   /** Lets `writeCount` more writes succeed, then fails every write, as a crash or full disk does. */
-  failAfterWrites(writeCount: number) {
+  failAfterWrites(writeCount: number, onFailure = () => {}) {
     let remaining = writeCount;
     this.beforeWrite = () => {
-      if (remaining-- <= 0) throw new Error('The disk is full');
+      if (remaining-- > 0) return;
+      onFailure();
+      throw new Error('The disk is full');
     };
   }
 
