@@ -9,8 +9,8 @@ import { resolveLinks } from '@waypurse/domain/writes/links';
 
 import { ApiError } from '../http/ApiError';
 import type { AppParts } from '../parts';
-import { createRowParser } from '../records/parseAction';
 import { RecordWriter } from '../records/RecordWriter';
+import { RequestRowParser } from '../records/RequestRowParser';
 import { toWireRow, type WireRow } from '../records/wireRow';
 import type { FileStore } from '../store/store';
 import { detectMimeType } from './detectMimeType';
@@ -35,7 +35,7 @@ export class FileService {
 
     return store.records.runTransaction(userId, async (transaction) => {
       const now = toInstant(clock.now());
-      const parser = createRowParser(now, transaction.syncState.minorDigits);
+      const parser = new RequestRowParser(now, transaction.syncState.minorDigits);
       const defaults = { id: randomUUID(), updatedAt: now };
       const row = parser.parseRow(table, { ...defaults, ...values, ...metadata, storageKey });
 

@@ -1,9 +1,8 @@
-import type { Day } from '@waypurse/domain/calendar/day';
-import { advanceInstant, type Instant, toInstant } from '@waypurse/domain/calendar/instant';
+import { advanceInstant, type Instant } from '@waypurse/domain/calendar/instant';
 import * as field from '@waypurse/domain/records/fields';
 import { type FieldValues, TABLE_METADATA } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES, type TableName } from '@waypurse/domain/records/tableNames';
-import { isPlainObject, RowParser } from '@waypurse/domain/records/validation';
+import { isPlainObject, type RowParser } from '@waypurse/domain/records/validation';
 import type { Action, RecordReader, Write } from '@waypurse/domain/writes/write';
 
 import { createFieldError } from '../http/ApiError';
@@ -12,17 +11,10 @@ import { requireObject } from '../http/input';
 /** `isUndated` marks a write that came without `updatedAt`, and holds the request's time instead. */
 export type ParsedAction = readonly (Write & { isUndated?: boolean })[];
 
-const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
 const MAX_EXPECT_ALTERNATIVES = 20;
 const OPERATION_SCHEMA = field.defineEnum(['create', 'update', 'delete']);
 const TABLE_SCHEMA = field.defineEnum(TABLE_NAMES);
 const SCOPE_SCHEMA = field.defineEnum(['series']);
-
-/** Its `today` is that of the easternmost time zone, so it accepts whatever a phone accepted. */
-export function createRowParser(now: Instant, minorDigits: number): RowParser {
-  const today = toInstant(Date.parse(now) + MAX_UTC_OFFSET_MS).slice(0, 10) as Day;
-  return new RowParser({ today, minorDigits });
-}
 
 function parseExpect(parser: RowParser, table: TableName, input: unknown): FieldValues[] {
   if (

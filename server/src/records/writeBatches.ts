@@ -5,9 +5,10 @@ import { type RecordSet, scaleAction } from '@waypurse/domain/writes/write';
 
 import { createFieldError } from '../http/ApiError';
 import type { RecordTransaction, SyncedRow } from '../store/store';
-import { createRowParser, dateWrites, parseAction, type ParsedAction } from './parseAction';
+import { dateWrites, parseAction, type ParsedAction } from './parseAction';
 import type { Batch } from './parseBatch';
 import { RecordWriter } from './RecordWriter';
+import { RequestRowParser } from './RequestRowParser';
 
 /** A refusal is a value here, so that it leaves the transaction's other actions unaffected. */
 type Outcome<Value> = Value | RecordError;
@@ -39,7 +40,7 @@ function parseActions(batch: Batch, accountDigits: number, now: Instant): Outcom
   if (minorDigits > accountDigits) {
     throw createFieldError('minorDigits', `Must be at most the account’s ${accountDigits}`);
   }
-  const parser = createRowParser(now, minorDigits);
+  const parser = new RequestRowParser(now, minorDigits);
   return mapOutcomes(actions, (action) =>
     scaleAction(parseAction(parser, action, now), minorDigits, accountDigits),
   );
