@@ -1,0 +1,55 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { TestAccount } from '../../support/TestAccount';
+
+/** One installation of the app: a browser context with its own storage and connection. */
+export class BrowserPhone {
+  constructor(readonly page: Page) {}
+
+  /** Opens the app, signs in through its screen, and waits for Home. */
+  async signIn({ credentials }: TestAccount) {
+    await this.page.goto('/');
+    await this.page.getByLabel('Email', { exact: true }).fill(credentials.email);
+    await this.page.getByLabel('Password', { exact: true }).fill(credentials.password);
+    await this.pressButton('Sign in');
+    await expect(this.page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  }
+
+  async pressButton(name: string | RegExp) {
+    await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Starts the app again with only what it had stored. Works offline. */
+  async restartApp() {
+    await this.page.goto('/');
+  }
+
+  async goOffline() {
+    const context = this.page.context();
+    // An installed app still has its own files, so Playwright fetches those for the page.
+    await context.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
+    // Chromium treats a page that is served this way as remote, and the API is on loopback.
+    await context.grantPermissions(['local-network-access']);
+    await context.setOffline(true);
+  }
+
+  async goOnline() {
+    await this.page.context().setOffline(false);
+    await this.page.context().unroute('/**');
+  }
+
+  /** react-native-web derives AppState from the page's visibility. */
+  async setAppState(state: 'active' | 'background') {
+    await this.page.evaluate(
+      (value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      state === 'active' ? 'visible' : 'hidden',
+    );
+  }
+}
