@@ -33,7 +33,7 @@ export async function encodeUpload(
   content?: Buffer,
 ): Promise<Required<Pick<RawRequest, 'headers' | 'body'>>> {
   const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
+  for (const [name, value] of Object.entries(fields)) form.append(name, String(value ?? ''));
   if (content)
     form.append('file', new File([new Uint8Array(content)], 'scan.png', { type: 'image/png' }));
   const encoded = new Response(form);

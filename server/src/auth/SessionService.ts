@@ -17,7 +17,7 @@ import type { TokenClaims } from './tokenCodec';
 
 type TokenKind = TokenClaims['kind'];
 
-export const TOKEN_LIFETIMES_MS: Record<TokenKind, number> = {
+const TOKEN_LIFETIMES_MS: Record<TokenKind, number> = {
   access: 15 * 60_000,
   refresh: 365 * MILLISECONDS_PER_DAY,
 };

@@ -19,7 +19,7 @@ DOMAIN_TYPES.setTypeParser(types.builtins.TIMESTAMPTZ, parseTimestamp);
  * own `prepare` is bound to one connection, and maps results too slowly for pages of rows.
  */
 export class Statement {
-  readonly query: Query;
+  private readonly query: Query;
   private readonly name: string;
 
   constructor(query: SQLWrapper) {

@@ -32,7 +32,7 @@ function getColumnType(table: RecordTable, field: string): SQL {
   return sql.raw(getColumn(table, field).getSQLType());
 }
 
-export function getFields(name: TableName): string[] {
+function getFields(name: TableName): string[] {
   return Object.keys(TABLE_METADATA[name].defaults);
 }
 

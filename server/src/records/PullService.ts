@@ -17,7 +17,7 @@ export interface PageQuery {
 }
 
 const CURSOR_SEPARATOR = '_';
-const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+export const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 function formatCursor({ row, syncedAt }: SyncedRow): string {
   return `${syncedAt}${CURSOR_SEPARATOR}${row.id}`;
