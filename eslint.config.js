@@ -82,6 +82,8 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/']),
   expoConfig,
   {
+    // A workspace import resolves to its real directory, so that the zones apply to it.
+    settings: { 'import/resolver': { node: { preserveSymlinks: false } } },
     rules: {
       // These rules parse every imported package, and tsc already reports the same errors.
       'import/export': 'off',
