@@ -1,0 +1,56 @@
+import type { DayRange } from '../calendar/day';
+import { addToTotal, getOrInsert, groupBy, memoizeByIdentity } from '../collections/maps';
+import { listExpensesByMonth } from '../expenses/queries';
+import type { Ledger } from '../ledger/ledger';
+import type { Expense } from '../records/schema';
+import { normalizeText } from '../text/text';
+
+export interface Merchant {
+  /** The `normalizeText` form that all of its spellings share. */
+  key: string;
+  /** Its commonest spelling. */
+  name: string;
+  /** Its commonest category. */
+  categoryId: string;
+  /** Newest first. */
+  expenses: readonly Expense[];
+}
+
+/** Of equally common values, the first wins. */
+function findCommonest(values: readonly string[]): string {
+  const counts = new Map<string, number>();
+  for (const value of values) addToTotal(counts, value, 1);
+  const [commonest] = [...counts].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  return commonest;
+}
+
+/** Groups expenses by merchant key, keeping their order. Those without a merchant are left out. */
+export const groupByMerchant = memoizeByIdentity(
+  (expenses: readonly Expense[]): ReadonlyMap<string, readonly Expense[]> => {
+    const keysBySpelling = new Map<string | null, string>();
+    const groups = groupBy(expenses, ({ merchant }) =>
+      getOrInsert(keysBySpelling, merchant, () => normalizeText(merchant ?? '')),
+    );
+    groups.delete('');
+    return groups;
+  },
+);
+
+/** The merchants in `range`, by number of expenses. Of two equals, the more recent comes first. */
+export function listMerchants(ledger: Ledger, range: DayRange): Merchant[] {
+  const expensesByKey = new Map<string, Expense[]>();
+  for (const monthExpenses of listExpensesByMonth(ledger, range)) {
+    for (const [key, expenses] of groupByMerchant(monthExpenses)) {
+      const merged = getOrInsert(expensesByKey, key, () => []);
+      for (const expense of expenses) merged.push(expense);
+    }
+  }
+  return [...expensesByKey]
+    .map(([key, expenses]) => ({
+      key,
+      name: findCommonest(expenses.map((expense) => expense.merchant ?? key)).trim(),
+      categoryId: findCommonest(expenses.map((expense) => expense.categoryId)),
+      expenses,
+    }))
+    .sort((left, right) => right.expenses.length - left.expenses.length);
+}
