@@ -1,17 +1,32 @@
-import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SessionProvider } from '@/auth/SessionProvider';
 import type { Device } from '@/device/device';
 import { DeviceContext } from '@/device/DeviceContext';
-import { FONT_SOURCES } from '@/themes/fonts';
-import { typography } from '@/themes/typography';
+
+import { AppFrame } from './shell/AppFrame';
+import { SessionGate } from './shell/SessionGate';
+import { ThemeProvider } from './shell/ThemeProvider';
+
+void preventAutoHideAsync();
 
 export function App({ device }: { device: Device }): ReactNode {
-  const [areFontsLoaded] = useFonts(FONT_SOURCES);
   return (
     <DeviceContext value={device}>
-      {areFontsLoaded && <Text style={typography.screenTitle}>Waypurse</Text>}
+      <SessionProvider>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemeProvider>
+              <AppFrame>
+                <SessionGate />
+              </AppFrame>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </SessionProvider>
     </DeviceContext>
   );
 }

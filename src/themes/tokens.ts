@@ -1,7 +1,10 @@
 /** Every distance, in points. */
 export const spacing = {
+  none: 0,
   xxs: 2,
   xs: 4,
+  /** Between a field's label and its control. */
+  label: 6,
   sm: 8,
   md: 12,
   /** Between form fields, and a card's vertical padding. */
@@ -27,27 +30,34 @@ export const borderWidth = { container: 1, control: 1.5, ring: 2 } as const;
 
 export const size = {
   touchTarget: 44,
-  compactButton: 48,
+  key: 48,
   field: 52,
   button: 54,
   addButton: 58,
-  settingsRow: 62,
-  listRow: 68,
   progressBar: 8,
   swatch: 9,
   arch: 48,
+  grabberWidth: 40,
+  tabIndicatorWidth: 30,
+  /** The thickness of a grabber, a tab indicator or a coloured stripe. */
+  stripe: 4,
+  maxChipWidth: 240,
+  multilineField: 88,
   dialogWidth: 360,
   /** The width of the app on a wide window. */
   columnWidth: 560,
 } as const;
 
-export const iconSize = { xs: 14, sm: 16, md: 20, lg: 24, xl: 28, xxl: 34 } as const;
+export const iconSize = { xs: 14, sm: 16, md: 20, lg: 24, xl: 28 } as const;
+export const tileSize = { sm: 40, md: 44, lg: 54 } as const;
 
-export const opacity = { disabled: 0.4, pressed: 0.75, sheetScrim: 0.5, dialogScrim: 0.8 } as const;
+export const opacity = { disabled: 0.4, pressed: 0.75, scrim: 0.6 } as const;
 
 export const motion = {
   sheetDurationMs: 250,
-  fadeDurationMs: 150,
   thumbSpring: { damping: 20, stiffness: 220, mass: 0.7 },
   pressedScale: 0.92,
 } as const;
+
+/** The offsets and blur of a `boxShadow`. Its colour comes from the palette. */
+export const shadow = { raised: '0px 6px 18px' } as const;

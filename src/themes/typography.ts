@@ -23,7 +23,10 @@ export const typography = {
   amountInput: { ...tabularDigits, ...defineStyle('bold', 48, 62, -1.44) },
   headline: { ...tabularDigits, ...defineStyle('extraBold', 40, 48, -1.4) },
   screenTitle: defineStyle('extraBold', 30, 38, -0.9),
-  greeting: defineStyle('medium', 21, 28, -0.4),
+  currencySymbol: defineStyle('bold', 30, 38),
+  pushedTitle: defineStyle('extraBold', 23, 29, -0.5),
+  greeting: defineStyle('medium', 21, 28, -0.2),
+  greetingName: defineStyle('extraBold', 21, 28, -0.4),
   title: defineStyle('bold', 20, 26, -0.2),
   heading: defineStyle('extraBold', 19, 24, -0.2),
   figure: { ...tabularDigits, ...defineStyle('extraBold', 19, 24, -0.38) },
@@ -42,3 +45,16 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+/** For text in a control that cannot grow, such as a tab or a key. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+/** The mean advance of a formatted amount's characters, as a fraction of the font size. */
+const FIGURE_CHARACTER_WIDTH = 0.58;
+
+/** The font size, up to that of `variant`, at which `characterCount` characters fit in `width`. */
+export function fitFontSize(variant: TextVariant, characterCount: number, width: number): number {
+  const fittingSize = Math.floor(width / (characterCount * FIGURE_CHARACTER_WIDTH));
+  return Math.max(Math.min(typography[variant].fontSize, fittingSize), typography.badge.fontSize);
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useLedger } from '@/data/ledger';
+
+/** Holds a sheet back until the whole history is loaded, so that it may query any month. */
+export function SheetHistoryGate({ children }: { children: ReactNode }): ReactNode {
+  const { partial } = useLedger();
+  if (!partial) return children;
+  return (
+    <Sheet title="One moment">
+      <LoadingState label="Opening your records" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,93 @@
+import type { CategoryColor } from '@waypurse/domain/records/tables/categories';
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/themes/ThemeContext';
+import { borderWidth, iconSize, opacity, radius, size, spacing } from '@/themes/tokens';
+
+import { Icon, type IconName } from '../Icon';
+import { useSurfaceStyle } from '../layout/SurfaceContext';
+import { Text } from '../Text';
+import type { ButtonAction } from './Button';
+
+interface ChipProps extends ButtonAction, Pick<PressableProps, 'onLayout'> {
+  role?: 'button' | 'radio' | 'checkbox';
+  accessibleName?: string;
+  isSelected?: boolean;
+  icon?: IconName;
+  /** Shown as a swatch at rest, and as the fill when selected. */
+  hue?: CategoryColor;
+  /** Boxes share the width of an `Inline` equally. */
+  shape?: 'pill' | 'box';
+  /** Adds a chevron, for a chip that opens a sheet of choices. */
+  hasMenu?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  onLayout,
+  role = 'button',
+  accessibleName,
+  isSelected = false,
+  icon,
+  hue,
+  shape = 'pill',
+  hasMenu = false,
+}: ChipProps): ReactNode {
+  const surfaceStyle = useSurfaceStyle();
+  const { colors, hues } = useTheme();
+  const { fill, onFill } = hue ? hues[hue] : { fill: colors.brand, onFill: colors.onBrand };
+  const foreground = isSelected ? onFill : colors.text;
+  const hasSwatch = hue !== undefined && !isSelected;
+  return (
+    <Pressable
+      role={role}
+      aria-label={accessibleName ?? label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      onLayout={onLayout}
+      style={({ pressed }) => [
+        styles.chip,
+        styles[shape],
+        isSelected ? { backgroundColor: fill, borderColor: fill } : surfaceStyle,
+        pressed && styles.pressed,
+      ]}
+    >
+      {hasSwatch && <View style={[styles.swatch, { backgroundColor: fill }]} />}
+      {!hasSwatch && icon && <Icon name={icon} size="sm" tint={foreground} />}
+      <Text
+        variant="chip"
+        numberOfLines={1}
+        adjustsFontSizeToFit={shape === 'box'}
+        style={[styles.label, { color: foreground }]}
+      >
+        {label}
+      </Text>
+      {hasMenu && <Icon name="chevron-down" size="sm" tint={foreground} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: size.touchTarget,
+    maxWidth: size.maxChipWidth,
+    borderWidth: borderWidth.control,
+  },
+  pill: { minWidth: size.touchTarget, paddingHorizontal: spacing.field, borderRadius: radius.pill },
+  box: { flex: 1, borderRadius: radius.chip },
+  // As wide as the icon that replaces it, so that selecting a chip moves nothing.
+  swatch: {
+    width: size.swatch,
+    height: size.swatch,
+    marginHorizontal: (iconSize.sm - size.swatch) / 2,
+    borderRadius: radius.swatch,
+  },
+  label: { flexShrink: 1 },
+  pressed: { opacity: opacity.pressed },
+});

@@ -1,0 +1,55 @@
+import type { Day } from '@waypurse/domain/calendar/day';
+import { formatDay } from '@waypurse/domain/calendar/format';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../controls/IconButton';
+import { PickerButton } from '../controls/PickerButton';
+import { Field, type FieldProps } from '../forms/Field';
+import { useFieldState } from '../forms/FormContext';
+import { Inline, Stack } from '../layout/Stack';
+import { DaySheet } from '../overlays/DaySheet';
+import { openSheet } from '../overlays/overlayStore';
+
+interface DayFieldProps extends FieldProps {
+  placeholder?: string;
+  /** Where the picker starts while the field is blank. The default is today. */
+  suggestedDay?: Day | null;
+}
+
+/** Its value is a `Day`, or null when blank. An optional one can be cleared. */
+export function DayField({
+  placeholder = 'Pick a date',
+  suggestedDay = null,
+  ...field
+}: DayFieldProps): ReactNode {
+  const { label } = field;
+  const { value, error, setValue } = useFieldState<Day | null>(field.name);
+
+  function openPicker(): void {
+    openSheet(DaySheet, { title: label, value: value ?? suggestedDay, onSelect: setValue });
+  }
+
+  return (
+    <Field {...field}>
+      <Inline gap="sm">
+        <Stack fill>
+          <PickerButton
+            label={label}
+            icon="calendar-blank"
+            text={value && formatDay(value)}
+            placeholder={placeholder}
+            hasError={error !== undefined}
+            onPress={openPicker}
+          />
+        </Stack>
+        {field.isOptional && value !== null && (
+          <IconButton
+            icon="close"
+            label={`Clear ${label.toLowerCase()}`}
+            onPress={() => setValue(null)}
+          />
+        )}
+      </Inline>
+    </Field>
+  );
+}

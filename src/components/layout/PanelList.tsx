@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/themes/tokens';
+
+import { Panel } from './Panel';
+import type { PanelScreenProps } from './PanelScreen';
+import { ScreenBody } from './ScreenBody';
+import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { VirtualList } from './VirtualList';
+
+export interface PanelListProps<Item> extends PanelScreenProps {
+  items: readonly Item[];
+  /** Rows are recycled, so they must hold no state of their own. */
+  renderItem(item: Item): ReactNode;
+  getKey(item: Item): string;
+  /** Names an item's layout when there are several, such as headings and rows. */
+  getItemType?(item: Item): string;
+  /** The space above each item. */
+  gap?: keyof typeof spacing;
+  /** Shown in place of the items when there are none. */
+  empty?: ReactNode;
+  /** The sections after the last item. */
+  footer?: ReactNode;
+  onEndReached?(): void;
+}
+
+/** A `PanelScreen` whose `children` are followed by a virtualized list. */
+export function PanelList<Item>({
+  items,
+  renderItem,
+  getKey,
+  getItemType,
+  gap = 'sm',
+  empty,
+  footer,
+  onEndReached,
+  panel,
+  children,
+  ...header
+}: PanelListProps<Item>): ReactNode {
+  const paddingBottom = useBottomPadding();
+  const itemStyle = [styles.item, { paddingTop: spacing[gap] }];
+  return (
+    <ScreenFrame>
+      <VirtualList
+        data={items}
+        renderItem={({ item }) => <View style={itemStyle}>{renderItem(item)}</View>}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <>
+            <Panel {...header}>{panel}</Panel>
+            {children !== undefined && <ScreenBody>{children}</ScreenBody>}
+          </>
+        }
+        ListEmptyComponent={empty ? <View style={styles.section}>{empty}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.section}>{footer}</View> : null}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.gutter },
+  section: { gap: spacing.gutter, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,29 @@
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useTheme } from '@/themes/ThemeContext';
+import { motion, opacity } from '@/themes/tokens';
+
+import { useSheet } from './SheetContext';
+
+/** Dims what lies beneath an overlay. Screen readers use the overlay's own Close or Cancel. */
+export function Scrim({ onPress }: { onPress(): void }): ReactNode {
+  const { colors } = useTheme();
+  const { isClosing } = useSheet();
+  const scrimOpacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.get() }));
+
+  useEffect(() => {
+    const target = isClosing ? 0 : opacity.scrim;
+    scrimOpacity.set(withTiming(target, { duration: motion.sheetDurationMs }));
+  }, [isClosing, scrimOpacity]);
+
+  return (
+    <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
+      />
+    </Pressable>
+  );
+}

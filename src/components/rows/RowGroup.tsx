@@ -1,0 +1,49 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/themes/ThemeContext';
+import { borderWidth, radius } from '@/themes/tokens';
+
+/** One outlined card around its child rows, with a line between them. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <RowGroupItem key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </RowGroupItem>
+      ))}
+    </View>
+  );
+}
+
+interface RowGroupItemProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row's part of a group's outline. A virtualized list uses it directly. */
+export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  item: {
+    overflow: 'hidden',
+    borderWidth: borderWidth.container,
+    borderTopWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  first: {
+    borderTopWidth: borderWidth.container,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  last: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
+}));
