@@ -9,10 +9,15 @@ export class BrowserPhone {
   /** Opens the app, signs in through its screen, and waits for Home. */
   async signIn({ credentials }: TestAccount) {
     await this.page.goto('/');
-    await this.page.getByLabel('Email', { exact: true }).fill(credentials.email);
-    await this.page.getByLabel('Password', { exact: true }).fill(credentials.password);
+    await this.fillField('Email', credentials.email);
+    await this.fillField('Password', credentials.password);
     await this.pressButton('Sign in');
     await expect(this.page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  }
+
+  async fillField(label: string, text: string) {
+    // The screens below the top of a stack stay in the page, hidden.
+    await this.page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
   }
 
   async pressButton(name: string | RegExp) {
