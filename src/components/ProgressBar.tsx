@@ -34,7 +34,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const { colors, hues } = useTheme();
-  const backgroundColor = hue ? hues[hue].fill : colors[TONE_ROLES[tone].foreground];
+  const backgroundColor = hue ? hues[hue].fill : colors[TONE_ROLES[tone].fill];
   const filled = Math.max(value, 0);
   const scale = Math.max(max, filled + committed);
   const toPercent = (amount: number): `${number}%` => `${scale > 0 ? (amount / scale) * 100 : 0}%`;

@@ -11,7 +11,7 @@ const lightColors = {
   gridline: '#E3EBE8',
   text: '#1A2622',
   secondaryText: '#44574F',
-  faintText: '#566A63',
+  faintText: '#52665F',
   brand: '#23524A',
   brandText: '#23524A',
   brandTint: '#D3E5E1',
@@ -27,6 +27,7 @@ const lightColors = {
   negativeTint: '#F9EAEC',
   onNegative: '#FFFFFF',
   warning: '#8F5304',
+  warningFill: '#C27400',
   warningTint: '#F7ECD7',
   switchThumb: '#FFFFFF',
   tabBar: '#EFF4F2',
@@ -64,6 +65,7 @@ const darkColors: Colors = {
   negativeTint: '#3A1C21',
   onNegative: '#40071F',
   warning: '#F5B155',
+  warningFill: '#F5B155',
   warningTint: '#3A2C18',
   switchThumb: '#FFFFFF',
   tabBar: '#111D19',
@@ -121,9 +123,10 @@ export const THEMES: Record<Theme['scheme'], Theme> = {
 /** What a colour means. A tone other than `brand` always comes with a word, sign or icon. */
 export type Tone = 'brand' | 'positive' | 'warning' | 'negative';
 
-export const TONE_ROLES: Record<Tone, { foreground: ColorRole; tint: ColorRole }> = {
-  brand: { foreground: 'brandText', tint: 'brandTint' },
-  positive: { foreground: 'positive', tint: 'positiveTint' },
-  warning: { foreground: 'warning', tint: 'warningTint' },
-  negative: { foreground: 'negative', tint: 'negativeTint' },
-};
+export const TONE_ROLES: Record<Tone, { foreground: ColorRole; fill: ColorRole; tint: ColorRole }> =
+  {
+    brand: { foreground: 'brandText', fill: 'brand', tint: 'brandTint' },
+    positive: { foreground: 'positive', fill: 'positive', tint: 'positiveTint' },
+    warning: { foreground: 'warning', fill: 'warningFill', tint: 'warningTint' },
+    negative: { foreground: 'negative', fill: 'negative', tint: 'negativeTint' },
+  };

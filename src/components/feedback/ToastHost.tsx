@@ -19,7 +19,7 @@ function ToastCard({ title, detail, tone = 'positive', action }: ToastContent): 
   const { colors } = useTheme();
   return (
     <View style={[styles.card, !action && styles.passThrough]}>
-      <View style={[styles.stripe, { backgroundColor: colors[TONE_ROLES[tone].foreground] }]} />
+      <View style={[styles.stripe, { backgroundColor: colors[TONE_ROLES[tone].fill] }]} />
       <IconTile icon={TONE_ICONS[tone]} tone={tone} size="sm" />
       <Stack gap="none" fill>
         <Text variant="button" numberOfLines={2}>

@@ -56,7 +56,8 @@ export function KeypadAmountField({
         style={styles.row}
       >
         <Text variant="currencySymbol" color="secondaryText" allowFontScaling={false}>
-          {symbol}
+          {/* Pasted text can bring its own symbol. */}
+          {text.includes(symbol) ? '' : symbol}
         </Text>
         <View style={styles.inputBox}>
           {/* An invisible copy gives the input its width, which keeps the symbol beside the digits. */}

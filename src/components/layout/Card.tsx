@@ -7,7 +7,9 @@ import { borderWidth, radius, spacing } from '@/themes/tokens';
 import { useSurfaceStyle } from './SurfaceContext';
 
 interface CardProps {
-  /** Makes the whole card a button, named by the text inside it. */
+  /** Makes a screen reader announce the card as one element. Leave it out if it holds controls. */
+  accessibleName?: string;
+  /** Makes the whole card a button. */
   onPress?(): void;
   /** False when the content, such as a row, brings its own padding. */
   isPadded?: boolean;
@@ -15,13 +17,32 @@ interface CardProps {
   children: ReactNode;
 }
 
-export function Card({ onPress, isPadded = true, style, children }: CardProps): ReactNode {
+export function Card({
+  accessibleName,
+  onPress,
+  isPadded = true,
+  style,
+  children,
+}: CardProps): ReactNode {
   const styles = useStyles();
   const cardStyle = [styles.card, useSurfaceStyle(), isPadded && styles.padded, style];
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  if (!onPress) {
+    const isGroup = accessibleName !== undefined;
+    return (
+      <View
+        accessible={isGroup}
+        role={isGroup ? 'group' : undefined}
+        aria-label={accessibleName}
+        style={cardStyle}
+      >
+        {children}
+      </View>
+    );
+  }
   return (
     <Pressable
       role="button"
+      aria-label={accessibleName}
       onPress={onPress}
       style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
     >

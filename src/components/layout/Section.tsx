@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/themes/tokens';
 
 import { Text } from '../Text';
 import { Inline, Stack } from './Stack';
@@ -29,9 +32,12 @@ export function Section({
           </Text>
           {caption !== undefined && <Text variant="caption">{caption}</Text>}
         </Stack>
-        {action}
+        {action !== undefined && <View style={styles.action}>{action}</View>}
       </Inline>
       {children !== undefined && <Stack gap="sm">{children}</Stack>}
     </Stack>
   );
 }
+
+// A control is taller than the title, and would otherwise push the section's content down.
+const styles = StyleSheet.create({ action: { marginVertical: -spacing.xs } });

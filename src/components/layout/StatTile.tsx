@@ -21,7 +21,11 @@ interface StatTileProps {
 /** A supporting figure. Put two in a `StatRow`. */
 export function StatTile({ label, value, color, caption, onPress }: StatTileProps): ReactNode {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card
+      accessibleName={[label, value, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <Text variant="label">{label}</Text>
       <Figure variant="figure" color={color}>
         {value}

@@ -68,7 +68,7 @@ export function ConfirmDialog({
           onAccessibilityEscape={handleCancel}
           style={styles.dialog}
         >
-          <View style={[styles.stripe, { backgroundColor: colors[TONE_ROLES[tone].foreground] }]} />
+          <View style={[styles.stripe, { backgroundColor: colors[TONE_ROLES[tone].fill] }]} />
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} />
             <Stack gap="sm">

@@ -35,7 +35,7 @@ export function Sheet({
     <SheetFrame {...frame}>
       <Stack gap="sm" style={styles.fixed}>
         <Inline style={styles.header}>
-          <Stack gap="none" fill>
+          <Stack gap="xxs" fill style={styles.titles}>
             <Text
               role="heading"
               variant="title"
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   fixed: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   // Aligns the glyph of a plain icon button, not its touch target, with the margin.
   header: { minHeight: size.touchTarget, marginRight: -spacing.sm },
+  titles: { paddingVertical: spacing.sm },
   content: {
     gap: spacing.field,
     paddingHorizontal: spacing.gutter,

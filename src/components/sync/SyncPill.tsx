@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { type SyncStatus, useSyncStatus } from '@/data/sync';
@@ -8,13 +8,19 @@ import { opacity, size } from '@/themes/tokens';
 import { Badge, type BadgeProps } from '../Badge';
 import { showToast } from '../feedback/toast';
 
+/** A usual save syncs sooner than this, so the pill does not flash after each one. */
+const SLOW_SYNC_MS = 1000;
+
 const FAILURE_MESSAGES: Record<NonNullable<SyncStatus['failure']>, string> = {
   offline: 'Your changes are saved on this phone, and will sync when you’re back online.',
   server: 'The server has a problem. Your changes are saved on this phone.',
   storage: 'This phone couldn’t store the latest changes. Check that it has free space.',
 };
 
-function describeStatus({ failure, notSavedCount, pendingCount }: SyncStatus): BadgeProps | null {
+function describeStatus(
+  { failure, notSavedCount }: SyncStatus,
+  isSlow: boolean,
+): BadgeProps | null {
   if (notSavedCount > 0) {
     return { label: `${notSavedCount} not saved`, tone: 'negative', icon: 'cloud-alert' };
   }
@@ -22,14 +28,27 @@ function describeStatus({ failure, notSavedCount, pendingCount }: SyncStatus): B
     const label = failure === 'offline' ? 'Offline' : 'Not synced';
     return { label, tone: 'warning', icon: 'cloud-off-outline' };
   }
-  return pendingCount > 0 ? { label: 'Syncing', tone: 'positive', icon: 'sync' } : null;
+  return isSlow ? { label: 'Syncing', tone: 'positive', icon: 'sync' } : null;
+}
+
+function useIsSlow(isPending: boolean): boolean {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isPending) return;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_SYNC_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isPending]);
+  return isSlow;
 }
 
 /** The state of sync. It is absent when all is well. */
 export function SyncPill(): ReactNode {
   const navigation = useNavigation();
   const status = useSyncStatus();
-  const badge = describeStatus(status);
+  const badge = describeStatus(status, useIsSlow(status.pendingCount > 0));
   if (!badge) return null;
 
   const handlePress = (): void => {

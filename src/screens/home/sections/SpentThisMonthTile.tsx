@@ -21,6 +21,13 @@ export function SpentThisMonthTile(): ReactNode {
   const range = getMonthRange(month, user.monthStartDay);
   const { everydayMinor, eventMinor } = getSpendingTotals(ledger, range);
   const budgets = getBudgetSummary(ledger, month);
+  const { spentMinor, limitMinor } = budgets.total;
+  // The bar covers only the categories that have a limit, which may be part of the headline.
+  const budgetCaption =
+    spentMinor === everydayMinor
+      ? `Of ${formatMoney(limitMinor, user)} budgeted`
+      : `${formatMoney(spentMinor, user)} of it from budgets`;
+
   return (
     <HeadlineTile
       label="Spent this month"
@@ -28,12 +35,7 @@ export function SpentThisMonthTile(): ReactNode {
       caption={user.monthStartDay === 1 ? undefined : formatDayRange(range, today)}
       onPress={() => navigation.navigate('FilteredExpenses', { month, isEverydayOnly: true })}
     >
-      {budgets.lines.length > 0 && (
-        <BudgetBar
-          progress={budgets.total}
-          caption={`Budgets of ${formatMoney(budgets.total.limitMinor, user)}`}
-        />
-      )}
+      {budgets.lines.length > 0 && <BudgetBar progress={budgets.total} caption={budgetCaption} />}
       {eventMinor !== 0 && (
         <Text variant="caption">{`Plus ${formatMoney(eventMinor, user)} on events`}</Text>
       )}

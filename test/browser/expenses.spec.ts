@@ -1,0 +1,92 @@
+import { DEFAULT_CATEGORIES } from '@waypurse/domain/records/defaultCategories';
+
+import { expect, test } from './support/fixtures';
+
+test('bad input gets a message beside its field, and nothing typed is lost', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const amount = page.getByRole('textbox', { name: 'Amount' });
+  const merchant = page.getByRole('textbox', { name: 'Merchant' });
+  await phone.signIn(account);
+  await phone.pressButton('Add expense');
+
+  await amount.fill('12.3.4');
+  await phone.pressButton('Save');
+  await expect(page.getByRole('alert')).toHaveText('Enter a number, such as 12.50');
+
+  await amount.fill('0');
+  await merchant.fill('x'.repeat(201));
+  await phone.pressButton('Date: Pick a date');
+  await page.getByRole('textbox', { name: 'Date' }).fill('2999-01-01');
+  await phone.pressButton('Done');
+  await phone.pressButton('Save');
+  await expect(page.getByRole('alert')).toHaveText([
+    'Must be more than 0',
+    'Must be at most 200 characters',
+    'Can’t be more than a year from today',
+  ]);
+  await expect(merchant).toHaveValue('x'.repeat(201));
+});
+
+test('choosing a suggested merchant fills in its usual category', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.seedRows('expenses', [
+    { merchant: 'City Buses', categoryId: DEFAULT_CATEGORIES.transport.id, date: '2020-03-01' },
+  ]);
+  await phone.signIn(account);
+  await phone.pressButton('Add expense');
+
+  await page.getByRole('textbox', { name: 'Merchant' }).fill('bus');
+  await phone.pressButton('City Buses');
+
+  await expect(page.getByRole('radio', { name: 'Transport' })).toBeChecked();
+});
+
+test('a search covers the whole history', async ({ page, phone, account }) => {
+  await account.seedRows('expenses', [
+    { merchant: 'Café Rouge', date: '2020-03-01' },
+    { merchant: 'Bakery' },
+  ]);
+  await phone.signIn(account);
+  await phone.openTab('Expenses');
+
+  await page.getByRole('searchbox').fill('cafe');
+
+  await expect(page.getByRole('button', { name: /^Café Rouge/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Bakery/ })).toBeHidden();
+});
+
+test('an expense is deleted after a confirmation', async ({ page, phone, account }) => {
+  await account.seedRows('expenses', [{ merchant: 'Bakery' }]);
+  await phone.signIn(account);
+  await phone.openTab('Expenses');
+
+  await phone.pressButton(/^Bakery/);
+  await phone.pressButton('Delete');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect.poll(() => account.fetchRows('expenses')).toEqual([]);
+});
+
+test('a long list survives a screen pushed over it', async ({ page, phone, account }) => {
+  await account.seedRows(
+    'expenses',
+    Array.from({ length: 1000 }, () => ({ merchant: 'Bakery' })),
+  );
+  await phone.signIn(account);
+  await phone.openTab('Expenses');
+  await phone.openTab('Home');
+
+  await phone.pressButton('Settings');
+  await phone.pressButton('Back');
+  await phone.openTab('Expenses');
+
+  const rows = page.getByRole('button', { name: /^Bakery/ });
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(50);
+});
