@@ -12,8 +12,10 @@ const MONTHLY_LIMITS = [
   ['groceries', 32_000],
   ['bills', 40_000],
   ['subscriptions', 3500],
+  ['housing', 115_000],
   ['transport', 9000],
   ['shopping', 14_000],
+  ['health', 7000],
   [WARNING_CATEGORY, 10_000],
 ] as const;
 
