@@ -1,9 +1,14 @@
+import { getMonthRange, type Month } from '../calendar/month';
 import { getOrInsert, memoizeByIdentity } from '../collections/maps';
+import type { Ledger } from '../ledger/ledger';
 import type { Expense } from '../records/schema';
 import { normalizeText } from '../text/text';
+import { listExpensesByMonth } from './queries';
+
+const EXPENSES_PER_STEP = 3000;
 
 /** The normalized merchant and note of each expense, at the same index. */
-export const getSearchIndex = memoizeByIdentity((expenses: readonly Expense[]): string[] => {
+const getSearchIndex = memoizeByIdentity((expenses: readonly Expense[]): string[] => {
   const normalizedTexts = new Map<string, string>();
   const normalizeOnce = (text: string): string =>
     getOrInsert(normalizedTexts, text, () => normalizeText(text));
@@ -21,4 +26,17 @@ export function searchExpenses(expenses: readonly Expense[], query: string): rea
   const words = normalizedQuery.split(' ');
   const searchIndex = getSearchIndex(expenses);
   return expenses.filter((_, index) => words.every((word) => searchIndex[index]?.includes(word)));
+}
+
+/** Builds the search index of every month, yielding between batches so that the caller can pause. */
+export function* prepareSearch(ledger: Ledger): Generator<void> {
+  let batchSize = 0;
+  for (const [month, shard] of ledger.tables.expenses) {
+    listExpensesByMonth(ledger, getMonthRange(month as Month, 1)).forEach(getSearchIndex);
+    batchSize += shard.size;
+    if (batchSize >= EXPENSES_PER_STEP) {
+      batchSize = 0;
+      yield;
+    }
+  }
 }

@@ -9,7 +9,8 @@ export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      // iOS also sends this event, with no height, for an input that suppresses the keyboard.
+      Keyboard.addListener(SHOW_EVENT, (event) => setIsVisible(event.endCoordinates.height > 0)),
       Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

@@ -112,7 +112,7 @@ test('a refused expense can be fixed from the Not saved list', async ({ page, ph
   });
   await addExpense(phone, '12.50', 'Bakery');
 
-  await phone.pressButton('1 not saved');
+  await phone.pressButton('Review');
   await phone.pressButton('Fix');
   await page.getByRole('textbox', { name: 'Merchant' }).fill('Corner Bakery');
   await phone.pressButton('Save');

@@ -1,7 +1,7 @@
 import type { MoneyUnit } from '@waypurse/domain/money/amount';
 import { getCurrency } from '@waypurse/domain/money/currency';
 import { type ReactNode, useRef, useState } from 'react';
-import { Pressable, TextInput, View } from 'react-native';
+import { Keyboard, Pressable, TextInput, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/themes/ThemeContext';
 import { spacing } from '@/themes/tokens';
@@ -30,7 +30,7 @@ export function KeypadAmountField({
 }: KeypadAmountFieldProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { setActiveField, submit } = useFormContext();
+  const { activeField, setActiveField, submit } = useFormContext();
   const codec = useAmountCodec(field.name, unit);
   const { text, setText, showParseError } = useTypedField(field.name, codec);
   const inputRef = useRef<TextInput>(null);
@@ -39,6 +39,9 @@ export function KeypadAmountField({
   const fontSize = fitFontSize('amountInput', symbol.length + text.length + 1, width);
 
   function activateField(): void {
+    // Android leaves another field's keyboard open when the focus moves here.
+    const wasTypingElsewhere = activeField !== null && activeField !== field.name;
+    if (wasTypingElsewhere && Keyboard.isVisible()) Keyboard.dismiss();
     setActiveField(field.name);
     onActivate?.();
   }
@@ -100,6 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   sizer: { paddingHorizontal: spacing.sm, opacity: 0 },
   input: {
     ...typography.amountInput,
+    lineHeight: undefined,
     position: 'absolute',
     width: '100%',
     height: '100%',

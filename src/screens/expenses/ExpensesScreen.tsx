@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SearchBox } from '@/components/controls/SearchBox';
 import { useCurrentMonth } from '@/data/clock';
+import { useSearchPreparation } from '@/data/expenses';
 import { useLedger } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
 import { useStateFromParams } from '@/navigation/useStateFromParams';
@@ -22,6 +23,7 @@ export function ExpensesScreen({
     params ? readFilterParams(params) : { month },
   );
   const result = filterExpenses(useLedger(), filter);
+  useSearchPreparation();
 
   function changeFilter(change: ExpenseFilter): void {
     setFilter({ ...filter, ...change });
