@@ -21,7 +21,7 @@ function convertUtcToDay(milliseconds: number): Day {
 export function isDay(text: string): text is Day {
   if (!DAY_PATTERN.test(text) || !isInRange(text as Day, ALL_TIME)) return false;
   // `addMonthsToDay` clamps a day that its month lacks, such as 30 February.
-  return addMonthsToDay(text as Day, 0) === text;
+  return getDayOfMonth(text as Day) <= 28 || addMonthsToDay(text as Day, 0) === text;
 }
 
 /** The day on which `time` falls in the device's time zone. */

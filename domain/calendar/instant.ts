@@ -16,6 +16,7 @@ export function toInstant(time: Date | number): Instant {
 /** Normalizes an ISO 8601 date-time that states its offset. Returns null for any other text. */
 export function parseInstant(text: string): Instant | null {
   if (!ISO_INSTANT_PATTERN.test(text) || !isDay(text.slice(0, 10))) return null;
+  if (/\.\d{3}Z$/.test(text)) return text as Instant;
   const instant = toInstant(Date.parse(text));
   return isDay(instant.slice(0, 10)) ? instant : null;
 }

@@ -74,6 +74,10 @@ export class RowParser {
 
   /** @throws RecordError that reports the schema's message under `name`. */
   parseField<Value>(name: string, schema: Field<Value>, value: unknown): Value {
+    // No field holds an object, and yup mistakes some objects for its own references.
+    if (typeof value === 'object' && value !== null) {
+      throw new RecordError('invalid_field', { [name]: 'Must not be an object or an array' });
+    }
     const parsedValues = getOrInsert(this.parsedValues, schema, () => new Map());
     try {
       return getOrInsert(parsedValues, value, () =>

@@ -39,9 +39,13 @@ export interface RecordSet extends RecordReader {
 /** Restates an action's amounts from `fromDigits` decimals to `toDigits`. */
 export function scaleAction(action: Action, fromDigits: number, toDigits: number): Action {
   if (fromDigits === toDigits) return action;
-  return action.map((write) =>
-    write.op === 'delete'
-      ? write
-      : { ...write, row: scaleMoneyFields(write.table, write.row, fromDigits, toDigits) },
-  );
+  return action.map((write) => {
+    const scaleValues = <Values extends object>(values: Values): Values =>
+      scaleMoneyFields(write.table, values, fromDigits, toDigits);
+    return {
+      ...write,
+      row: scaleValues(write.row),
+      expect: write.expect?.map(scaleValues),
+    } as Write;
+  });
 }

@@ -10,7 +10,7 @@ import { resolveLinks } from '@waypurse/domain/writes/links';
 import { ApiError } from '../http/ApiError';
 import type { AppParts } from '../parts';
 import { RecordWriter } from '../records/RecordWriter';
-import { RequestRowParser } from '../records/RequestRowParser';
+import { createRequestParser } from '../records/createRequestParser';
 import { toWireRow, type WireRow } from '../records/wireRow';
 import type { FileStore } from '../store/store';
 import { detectMimeType } from './detectMimeType';
@@ -35,7 +35,7 @@ export class FileService {
 
     return store.records.runTransaction(userId, async (transaction) => {
       const now = toInstant(clock.now());
-      const parser = new RequestRowParser(now, transaction.syncState.minorDigits);
+      const parser = createRequestParser(now, transaction.syncState.minorDigits);
       const defaults = { id: randomUUID(), updatedAt: now };
       const row = parser.parseRow(table, { ...defaults, ...values, ...metadata, storageKey });
 

@@ -8,7 +8,7 @@ import type { RecordTransaction, SyncedRow } from '../store/store';
 import { dateWrites, parseAction, type ParsedAction } from './parseAction';
 import type { Batch } from './parseBatch';
 import { RecordWriter } from './RecordWriter';
-import { RequestRowParser } from './RequestRowParser';
+import { createRequestParser } from './createRequestParser';
 
 /** A refusal is a value here, so that it leaves the transaction's other actions unaffected. */
 type Outcome<Value> = Value | RecordError;
@@ -40,7 +40,7 @@ function parseActions(batch: Batch, accountDigits: number, now: Instant): Outcom
   if (minorDigits > accountDigits) {
     throw createFieldError('minorDigits', `Must be at most the account’s ${accountDigits}`);
   }
-  const parser = new RequestRowParser(now, minorDigits);
+  const parser = createRequestParser(now, minorDigits);
   return mapOutcomes(actions, (action) =>
     scaleAction(parseAction(parser, action, now), minorDigits, accountDigits),
   );
