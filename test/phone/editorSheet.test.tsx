@@ -78,3 +78,14 @@ test('the platform’s back action asks before discarding typed input', async ()
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('an open sheet is discarded when the session ends', async () => {
+  const { phone, account } = await openNewExpense();
+  const { password } = account.credentials;
+  await account.send({ method: 'DELETE', url: '/account', data: { password } });
+
+  phone.goOnline();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Amount', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.label,
     minHeight: size.touchTarget,
     maxWidth: size.maxChipWidth,
     borderWidth: borderWidth.control,

@@ -2,11 +2,9 @@ import type { Day } from '@waypurse/domain/calendar/day';
 import { formatDay } from '@waypurse/domain/calendar/format';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '../controls/IconButton';
 import { PickerButton } from '../controls/PickerButton';
 import { Field, type FieldProps } from '../forms/Field';
 import { useFieldState } from '../forms/FormContext';
-import { Inline, Stack } from '../layout/Stack';
 import { DaySheet } from '../overlays/DaySheet';
 import { openSheet } from '../overlays/overlayStore';
 
@@ -26,30 +24,24 @@ export function DayField({
   const { value, error, setValue } = useFieldState<Day | null>(field.name);
 
   function openPicker(): void {
-    openSheet(DaySheet, { title: label, value: value ?? suggestedDay, onSelect: setValue });
+    openSheet(DaySheet, {
+      title: label,
+      value: value ?? suggestedDay,
+      onSelect: setValue,
+      onClear: field.isOptional && value !== null ? () => setValue(null) : undefined,
+    });
   }
 
   return (
     <Field {...field}>
-      <Inline gap="sm">
-        <Stack fill>
-          <PickerButton
-            label={label}
-            icon="calendar-blank"
-            text={value && formatDay(value)}
-            placeholder={placeholder}
-            hasError={error !== undefined}
-            onPress={openPicker}
-          />
-        </Stack>
-        {field.isOptional && value !== null && (
-          <IconButton
-            icon="close"
-            label={`Clear ${label.toLowerCase()}`}
-            onPress={() => setValue(null)}
-          />
-        )}
-      </Inline>
+      <PickerButton
+        label={label}
+        icon="calendar-blank"
+        text={value && formatDay(value)}
+        placeholder={placeholder}
+        hasError={error !== undefined}
+        onPress={openPicker}
+      />
     </Field>
   );
 }

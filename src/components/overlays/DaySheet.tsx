@@ -15,9 +15,11 @@ interface DaySheetProps {
   /** Where the picker starts. Null is today. */
   value: Day | null;
   onSelect(day: Day): void;
+  /** Adds a Clear button, for an optional date. */
+  onClear?(): void;
 }
 
-export function DaySheet({ title, value, onSelect }: DaySheetProps): ReactNode {
+export function DaySheet({ title, value, onSelect, onClear }: DaySheetProps): ReactNode {
   const { DayPicker } = useDevice();
   const { close } = useSheet();
   const today = useToday();
@@ -28,12 +30,18 @@ export function DaySheet({ title, value, onSelect }: DaySheetProps): ReactNode {
     onSelect(day);
   }
 
+  function clearDay(): void {
+    close();
+    onClear?.();
+  }
+
   return (
     <Sheet
       title={title}
       subtitle={formatLongDay(day)}
       footer={
         <Inline gap="sm">
+          {onClear && <Button variant="text" label="Clear" onPress={clearDay} />}
           <Button variant="secondary" label="Today" onPress={() => setDay(today)} />
           <Button fill label="Done" onPress={confirmDay} />
         </Inline>

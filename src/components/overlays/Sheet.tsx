@@ -57,7 +57,7 @@ export function Sheet({
       <FormScrollView alwaysBounceVertical={false} contentStyle={styles.content}>
         {children}
       </FormScrollView>
-      {footer !== undefined && <Stack style={styles.fixed}>{footer}</Stack>}
+      {footer !== undefined && <Stack style={[styles.fixed, styles.footer]}>{footer}</Stack>}
     </SheetFrame>
   );
 }
@@ -66,11 +66,12 @@ const styles = StyleSheet.create({
   fixed: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   // Aligns the glyph of a plain icon button, not its touch target, with the margin.
   header: { minHeight: size.touchTarget, marginRight: -spacing.sm },
+  footer: { paddingTop: spacing.sm },
   titles: { paddingVertical: spacing.sm },
   content: {
     gap: spacing.field,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
   },
 });
