@@ -37,11 +37,14 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderWidth: borderWidth.container,
     borderTopWidth: 0,
+    // Stands in for the top border, so that a list's estimate of every row's height is exact.
+    paddingTop: borderWidth.container,
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   first: {
     borderTopWidth: borderWidth.container,
+    paddingTop: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
