@@ -19,12 +19,17 @@ const SYMBOLS: Record<string, string> = {
   UAH: '₴', USD: '$', VND: '₫',
 }; // prettier-ignore
 
-export const CURRENCIES: readonly Currency[] = isoCurrencies.map(({ code, currency, digits }) => ({
-  code,
-  name: currency,
-  digits,
-  symbol: SYMBOLS[code] ?? code,
-}));
+// ISO 4217 also lists metals, funds and units of account, in which nobody spends.
+const NON_CASH_CODES = /^(X(AG|AU|B.|DR|PD|PT|SU|TS|UA|XX)|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;
+
+export const CURRENCIES: readonly Currency[] = isoCurrencies
+  .filter(({ code }) => !NON_CASH_CODES.test(code))
+  .map(({ code, currency, digits }) => ({
+    code,
+    name: currency,
+    digits,
+    symbol: SYMBOLS[code] ?? code,
+  }));
 
 const CURRENCIES_BY_CODE = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
 
