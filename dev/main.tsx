@@ -9,6 +9,7 @@ import { loadChartEngine } from './browser/chartEngine';
 import { connectivity } from './browser/connectivity';
 import { cryptography } from './browser/cryptography';
 import { DayPicker } from './browser/DayPicker';
+import { files } from './browser/files';
 import { getLocaleCurrency } from './browser/localeCurrency';
 import { secrets } from './browser/secrets';
 import { storage } from './browser/storage';
@@ -20,6 +21,7 @@ const device: Device = {
   secrets,
   cryptography,
   connectivity,
+  files,
   haptics: { play: () => {} },
   getLocaleCurrency,
   DayPicker,

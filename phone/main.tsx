@@ -10,6 +10,7 @@ import { App } from '../app/App';
 import { parseApiUrl } from './apiUrl';
 import { createConnectivity } from './connectivity';
 import { cryptography } from './cryptography';
+import { files } from './files';
 import { haptics } from './haptics';
 import { DayPicker, TimePicker } from './pickers';
 import { secrets } from './secrets';
@@ -20,6 +21,7 @@ const device: Device = {
   secrets,
   cryptography,
   connectivity: createConnectivity(),
+  files,
   haptics,
   getLocaleCurrency: () => getLocales()[0].currencyCode,
   DayPicker,

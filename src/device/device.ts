@@ -1,6 +1,7 @@
 import type { Day } from '@waypurse/domain/calendar/day';
 import type { ComponentType } from 'react';
 
+import type { Files } from './files';
 import type { Cryptography, KeyValueStorage, SecretStorage } from './storage';
 
 export interface Connectivity {
@@ -26,6 +27,7 @@ export interface Device {
   secrets: SecretStorage;
   cryptography: Cryptography;
   connectivity: Connectivity;
+  files: Files;
   haptics: Haptics;
   /** The ISO 4217 code of the phone's region, if it has one. */
   getLocaleCurrency(): string | null;

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { Device, PickerProps } from '@/device/device';
 
 import { createMemoryDevice } from '../../support/memoryDevice';
+import { createMemoryFiles } from '../../support/memoryFiles';
 
 /** A test selects a value with `fireEvent.changeText`. */
 function TextPicker({ label, value, onChange }: PickerProps<string>) {
@@ -13,6 +14,7 @@ export function createTestDevice(apiUrl: string) {
   return {
     ...createMemoryDevice(),
     apiUrl,
+    files: createMemoryFiles(),
     haptics: { play: jest.fn() },
     getLocaleCurrency: () => 'GBP',
     DayPicker: TextPicker,

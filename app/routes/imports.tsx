@@ -1,0 +1,9 @@
+import type { StackRoute } from '../navigation/route';
+
+declare module '@/navigation/params' {
+  interface StackParams {
+    Import: undefined;
+  }
+}
+
+export const importRoutes: StackRoute[] = [];

@@ -1,0 +1,9 @@
+import type { StackRoute } from '../navigation/route';
+
+declare module '@/navigation/params' {
+  interface StackParams {
+    Reminders: { id?: string } | undefined;
+  }
+}
+
+export const reminderRoutes: StackRoute[] = [];

@@ -1,0 +1,3 @@
+import type { Files } from '@/device/files';
+
+export const files: Files = {};

@@ -1,0 +1,3 @@
+import type { SampleBuilder } from './SampleBuilder';
+
+export function addVehicles(_sample: SampleBuilder): void {}
