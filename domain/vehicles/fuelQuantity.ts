@@ -1,0 +1,31 @@
+import { convertToMinor, readDecimalDigits } from '../money/parse';
+import { formatInteger } from '../text/text';
+
+const QUANTITY_DECIMALS = 3;
+const MAX_QUANTITY = 10_000;
+export const MILLI_PER_UNIT = 10 ** QUANTITY_DECIMALS;
+
+/** `38250` → `38.25`. */
+export function formatFuelQuantity(quantityMilli: number | null): string {
+  return quantityMilli === null ? '' : String(quantityMilli / MILLI_PER_UNIT);
+}
+
+/**
+ * Reads typed text as thousandths, or as null if it is blank. Pumps show three decimals and no tank
+ * holds thousands of litres, so `12,345` is 12.345.
+ */
+export function parseFuelQuantity(text: string): { value: number | null; error?: string } {
+  const numberText = text.trim();
+  if (numberText === '') return { value: null };
+  const digits = readDecimalDigits(numberText, numberText.includes('.') ? '.' : ',');
+  if (!digits) return { value: null, error: 'Enter a number, such as 38.5' };
+  if (digits.fraction.length > QUANTITY_DECIMALS) {
+    return { value: null, error: `Use up to ${QUANTITY_DECIMALS} decimals` };
+  }
+  const value = convertToMinor(digits, QUANTITY_DECIMALS);
+  if (value === 0) return { value: null, error: 'Must be more than 0' };
+  if (value > MAX_QUANTITY * MILLI_PER_UNIT) {
+    return { value: null, error: `Must be at most ${formatInteger(MAX_QUANTITY)}` };
+  }
+  return { value };
+}

@@ -1,0 +1,69 @@
+import {
+  acceptsReading,
+  type CostFormValues,
+  getDefaultFuelUnit,
+} from '@waypurse/domain/vehicles/costForm';
+import { isFuelPurchase } from '@waypurse/domain/vehicles/fills';
+import { isSold, listVehicles } from '@waypurse/domain/vehicles/queries';
+import type { ReactNode } from 'react';
+
+import { NONE_OPTION, type Option } from '@/components/controls/option';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { useFormContext } from '@/components/forms/FormContext';
+import { useLedger, useRow } from '@/data/ledger';
+
+import { COST_TYPE_OPTIONS } from './costTypes';
+import { FuelFields } from './fields/FuelFields';
+import { OdometerField } from './OdometerField';
+
+export const VEHICLE_FIELD_NAMES = [
+  'vehicleId',
+  'vehicleCostType',
+  'reading',
+  'fuelQuantityMilli',
+  'fuelUnit',
+  'fuelFill',
+];
+
+interface VehicleFieldsProps {
+  onVehicleChange?(vehicleId: string | null): void;
+}
+
+/** The vehicle part of the expense editor. It renders nothing if there is no vehicle to choose. */
+export function VehicleFields({ onVehicleChange }: VehicleFieldsProps): ReactNode {
+  const ledger = useLedger();
+  const { values, initialValues, setValues } = useFormContext<CostFormValues>();
+  const vehicle = useRow('vehicles', values.vehicleId);
+  const options = listVehicles(ledger)
+    .filter((candidate) => !isSold(candidate) || candidate.id === initialValues.vehicleId)
+    .map(({ id, name }): Option<string | null> => ({ value: id, label: name, icon: 'car' }));
+  if (options.length === 0) return null;
+
+  function handleVehicleChange(vehicleId: string | null): void {
+    setValues({ vehicleCostType: values.vehicleCostType ?? 'fuel' });
+    if (values.fuelQuantityMilli === null) {
+      setValues({ fuelUnit: getDefaultFuelUnit(ledger, vehicleId) });
+    }
+    onVehicleChange?.(vehicleId);
+  }
+
+  return (
+    <>
+      <ChoiceField
+        name="vehicleId"
+        label="Vehicle"
+        options={[NONE_OPTION, ...options]}
+        onChange={handleVehicleChange}
+      />
+      {vehicle && (
+        <>
+          <ChoiceField name="vehicleCostType" label="Cost type" options={COST_TYPE_OPTIONS} />
+          {values.date !== null && acceptsReading(values) && (
+            <OdometerField vehicle={vehicle} date={values.date} isOptional />
+          )}
+          {isFuelPurchase(values) && <FuelFields />}
+        </>
+      )}
+    </>
+  );
+}
