@@ -1,8 +1,10 @@
+import type { PeriodFilter } from '@waypurse/domain/expenses/filters';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
   interface StackParams {
-    Income: undefined;
+    Income: PeriodFilter | undefined;
   }
 }
 

@@ -34,3 +34,9 @@ export function getBudgetProgress(spentMinor: number, limitMinor: number): Budge
 export function formatRemaining(remainingMinor: number, unit: MoneyUnit): string {
   return `${formatMoney(Math.abs(remainingMinor), unit)} ${remainingMinor < 0 ? 'over' : 'left'}`;
 }
+
+/** `£30.00 rolled over` or `£20.00 overspent earlier`. */
+export function formatCarried(carriedMinor: number, unit: MoneyUnit): string {
+  const amount = formatMoney(Math.abs(carriedMinor), unit);
+  return `${amount} ${carriedMinor < 0 ? 'overspent earlier' : 'rolled over'}`;
+}

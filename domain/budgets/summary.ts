@@ -4,11 +4,15 @@ import { getCategoryTotals } from '../expenses/totals';
 import { findRows, type Ledger } from '../ledger/ledger';
 import { sumAmounts } from '../money/amount';
 import type { Budget, Category } from '../records/schema';
+import { getCarriedAmounts } from './rollover';
 import { type BudgetProgress, getBudgetProgress } from './state';
 
+/** Its `limitMinor` is what is available: `budget.limitMinor` plus `carriedMinor`. */
 export interface BudgetLine extends BudgetProgress {
   budget: Budget;
   category: Category;
+  /** What rolled over from earlier months. Negative after an overspend. */
+  carriedMinor: number;
 }
 
 export interface UnbudgetedLine {
@@ -23,20 +27,27 @@ export interface BudgetSummary {
   unbudgetedLines: UnbudgetedLine[];
   /** The sum of `lines`. */
   total: BudgetProgress;
+  /** The part of `total.limitMinor` that rolled over. */
+  carriedMinor: number;
 }
 
 /** Everyday spending in the period `month` against that period's limits. */
 export function getBudgetSummary(ledger: Ledger, month: Month): BudgetSummary {
   const totals = getCategoryTotals(ledger, month);
   const budgets = findRows(ledger, 'budgets', 'month', month);
+  const categories = listCategories(ledger);
+  const rolloverIds = categories.filter((category) => category.rollover).map(({ id }) => id);
+  const carriedAmounts = getCarriedAmounts(ledger, month, rolloverIds);
   const lines: BudgetLine[] = [];
   const unbudgetedLines: UnbudgetedLine[] = [];
 
-  for (const category of listCategories(ledger)) {
+  for (const category of categories) {
     const spentMinor = totals.get(category.id) ?? 0;
     const budget = budgets.find(({ categoryId }) => categoryId === category.id);
     if (budget) {
-      lines.push({ budget, category, ...getBudgetProgress(spentMinor, budget.limitMinor) });
+      const carriedMinor = carriedAmounts.get(category.id) ?? 0;
+      const progress = getBudgetProgress(spentMinor, budget.limitMinor + carriedMinor);
+      lines.push({ budget, category, carriedMinor, ...progress });
     } else if (spentMinor !== 0) {
       unbudgetedLines.push({ category, spentMinor });
     }
@@ -48,7 +59,13 @@ export function getBudgetSummary(ledger: Ledger, month: Month): BudgetSummary {
       sumAmounts(lines, (line) => line.spentMinor),
       sumAmounts(lines, (line) => line.limitMinor),
     ),
+    carriedMinor: sumAmounts(lines, (line) => line.carriedMinor),
   };
+}
+
+/** The limits as the user set them, without what rolled over. */
+export function sumLimits(summary: BudgetSummary): number {
+  return sumAmounts(summary.lines, (line) => line.budget.limitMinor);
 }
 
 /** The lines at or above the warning threshold, with the least remaining first. */

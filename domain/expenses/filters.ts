@@ -1,21 +1,31 @@
 import { ALL_TIME, type Day, type DayRange } from '../calendar/day';
 import { getMonthRange, type Month } from '../calendar/month';
 import { getUser, type Ledger } from '../ledger/ledger';
+import { groupByMerchant } from '../merchants/merchants';
 import type { Expense } from '../records/schema';
+import { normalizeText } from '../text/text';
 import { isEverydayExpense, sumExpenses } from './amounts';
 import { listExpensesByMonth } from './queries';
 import { searchExpenses } from './search';
 import type { SpendingTotals } from './totals';
 
-/** Every criterion is optional. The empty filter matches the whole history. */
-export interface ExpenseFilter {
+export interface PeriodFilter {
   /** A period by the user's month start day. It takes precedence over `start` and `end`. */
   month?: Month;
   start?: Day;
   end?: Day;
+}
+
+/** Every criterion is optional. The empty filter matches the whole history. */
+export interface ExpenseFilter extends PeriodFilter {
   categoryId?: string;
   eventId?: string;
   isEverydayOnly?: boolean;
+  vehicleId?: string;
+  /** A vehicle's expense without a cost type counts as `other`. */
+  vehicleCostType?: NonNullable<Expense['vehicleCostType']>;
+  /** One merchant, in any of its spellings. */
+  merchant?: string;
   search?: string;
 }
 
@@ -24,16 +34,26 @@ export interface FilteredExpenses extends SpendingTotals {
   expenses: readonly Expense[];
 }
 
-export function getFilterRange(filter: ExpenseFilter, monthStartDay: number): DayRange {
+export function getFilterRange(filter: PeriodFilter, monthStartDay: number): DayRange {
   return filter.month
     ? getMonthRange(filter.month, monthStartDay)
     : { start: filter.start ?? ALL_TIME.start, end: filter.end ?? ALL_TIME.end };
+}
+
+function getCostType({ vehicleId, vehicleCostType }: Expense): Expense['vehicleCostType'] {
+  return vehicleId === null ? null : (vehicleCostType ?? 'other');
+}
+
+function selectMerchant(expenses: readonly Expense[], merchant?: string): readonly Expense[] {
+  return merchant ? (groupByMerchant(expenses).get(normalizeText(merchant)) ?? []) : expenses;
 }
 
 function matchesLinks(expense: Expense, filter: ExpenseFilter): boolean {
   return (
     (!filter.categoryId || expense.categoryId === filter.categoryId) &&
     (!filter.eventId || expense.eventId === filter.eventId) &&
+    (!filter.vehicleId || expense.vehicleId === filter.vehicleId) &&
+    (!filter.vehicleCostType || getCostType(expense) === filter.vehicleCostType) &&
     (!filter.isEverydayOnly || isEverydayExpense(expense))
   );
 }
@@ -41,7 +61,7 @@ function matchesLinks(expense: Expense, filter: ExpenseFilter): boolean {
 export function filterExpenses(ledger: Ledger, filter: ExpenseFilter): FilteredExpenses {
   const range = getFilterRange(filter, getUser(ledger).monthStartDay);
   const matchesByMonth = listExpensesByMonth(ledger, range).map((monthExpenses) =>
-    searchExpenses(monthExpenses, filter.search ?? ''),
+    searchExpenses(selectMerchant(monthExpenses, filter.merchant), filter.search ?? ''),
   );
   const expenses = ([] as Expense[])
     .concat(...matchesByMonth)

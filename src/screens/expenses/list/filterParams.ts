@@ -1,4 +1,5 @@
 import type { ExpenseFilter } from '@waypurse/domain/expenses/filters';
+import { VEHICLE_COST_TYPES } from '@waypurse/domain/records/tables/expenses';
 
 import {
   readDayParam,
@@ -17,6 +18,9 @@ export function readFilterParams(params: ExpenseFilter): ExpenseFilter {
     categoryId: readTextParam(params.categoryId),
     eventId: readTextParam(params.eventId),
     isEverydayOnly: readFlagParam(params.isEverydayOnly),
+    vehicleId: readTextParam(params.vehicleId),
+    vehicleCostType: VEHICLE_COST_TYPES.find((type) => type === params.vehicleCostType),
+    merchant: readTextParam(params.merchant),
     search: readTextParam(params.search),
   };
 }
