@@ -1,0 +1,45 @@
+import type { Day } from '../calendar/day';
+import { findRow, type Ledger } from '../ledger/ledger';
+import { DEFAULT_CATEGORIES } from '../records/defaultCategories';
+import type { Expense, Income, Reminder } from '../records/schema';
+import type { RowValues } from '../writes/changes';
+import { derivePaymentId, getPaymentTable } from './series';
+
+const { bills, other, subscriptions, travel, vehicle } = DEFAULT_CATEGORIES;
+
+const CATEGORY_IDS_BY_TYPE: Record<Reminder['type'], string> = {
+  bill: bills.id,
+  subscription: subscriptions.id,
+  renewal: bills.id,
+  appointment: other.id,
+  vehicle_service: vehicle.id,
+  travel: travel.id,
+  task: other.id,
+};
+
+/** The expense or income for a completion. The write rules turn a deleted category into Other. */
+export function getPaymentValues(
+  reminder: Reminder,
+  amountMinor: number,
+  date: Day,
+): RowValues<'expenses'> | RowValues<'incomes'> {
+  const { id: reminderId, title, type, categoryId, merchant, eventId, vehicleId } = reminder;
+  if (reminder.isIncome) return { reminderId, amountMinor, date, source: title };
+  const vehicleCostType = type === 'vehicle_service' ? 'service' : 'other';
+  return {
+    reminderId,
+    amountMinor,
+    date,
+    categoryId: categoryId ?? (vehicleId ? vehicle.id : CATEGORY_IDS_BY_TYPE[type]),
+    merchant,
+    note: title === merchant ? null : title,
+    eventId,
+    vehicleId,
+    vehicleCostType: vehicleId ? vehicleCostType : null,
+  };
+}
+
+/** The expense or income that completing the occurrence logged. It needs the whole ledger. */
+export function findPayment(ledger: Ledger, reminder: Reminder): Expense | Income | undefined {
+  return findRow(ledger, getPaymentTable(reminder), derivePaymentId(reminder));
+}
