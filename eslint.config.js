@@ -38,7 +38,14 @@ const boundaryZones = [
   },
   { target: 'src', from: ['app', 'phone'], message: 'src/ does not import the shell.' },
   {
-    target: ['src/auth', 'src/components', 'src/device', 'src/themes'],
+    target: [
+      'src/auth',
+      'src/components',
+      'src/device',
+      'src/files',
+      'src/notifications',
+      'src/themes',
+    ],
     from: 'src/screens',
     message: 'Shared modules do not import screens.',
   },
