@@ -5,14 +5,17 @@ import type { Device } from '@/device/device';
 
 import { App } from '../app/App';
 import { getApiUrl } from './browser/apiUrl';
+import { biometrics } from './browser/biometrics';
 import { loadChartEngine } from './browser/chartEngine';
 import { connectivity } from './browser/connectivity';
 import { cryptography } from './browser/cryptography';
 import { DayPicker } from './browser/DayPicker';
 import { files } from './browser/files';
 import { getLocaleCurrency } from './browser/localeCurrency';
+import { notifier } from './browser/notifier';
 import { secrets } from './browser/secrets';
 import { storage } from './browser/storage';
+import { SystemFrame } from './browser/system/SystemFrame';
 import { TimePicker } from './browser/TimePicker';
 
 const device: Device = {
@@ -23,6 +26,9 @@ const device: Device = {
   connectivity,
   files,
   haptics: { play: () => {} },
+  notifier,
+  biometrics,
+  setSwitcherProtection: () => {},
   getLocaleCurrency,
   DayPicker,
   TimePicker,
@@ -30,7 +36,11 @@ const device: Device = {
 };
 
 function BrowserApp(): ReactNode {
-  return <App device={device} />;
+  return (
+    <SystemFrame>
+      <App device={device} />
+    </SystemFrame>
+  );
 }
 
 registerRootComponent(BrowserApp);

@@ -8,12 +8,15 @@ import type { Device } from '@/device/device';
 
 import { App } from '../app/App';
 import { parseApiUrl } from './apiUrl';
+import { biometrics } from './biometrics';
 import { createConnectivity } from './connectivity';
 import { cryptography } from './cryptography';
 import { files } from './files';
 import { haptics } from './haptics';
+import { createNotifier } from './notifier';
 import { DayPicker, TimePicker } from './pickers';
 import { secrets } from './secrets';
+import { setSwitcherProtection } from './switcherProtection';
 
 const device: Device = {
   apiUrl: parseApiUrl(Constants.expoConfig?.extra?.apiUrl, { allowHttp: __DEV__ }),
@@ -23,6 +26,9 @@ const device: Device = {
   connectivity: createConnectivity(),
   files,
   haptics,
+  notifier: createNotifier(),
+  biometrics,
+  setSwitcherProtection,
   getLocaleCurrency: () => getLocales()[0].currencyCode,
   DayPicker,
   TimePicker,

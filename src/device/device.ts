@@ -1,7 +1,9 @@
 import type { Day } from '@waypurse/domain/calendar/day';
 import type { ComponentType } from 'react';
 
+import type { Biometrics } from './biometrics';
 import type { Files } from './files';
+import type { Notifier } from './notifier';
 import type { Cryptography, KeyValueStorage, SecretStorage } from './storage';
 
 export interface Connectivity {
@@ -29,6 +31,10 @@ export interface Device {
   connectivity: Connectivity;
   files: Files;
   haptics: Haptics;
+  notifier: Notifier;
+  biometrics: Biometrics;
+  /** Makes the system hide the app's content in the app switcher. */
+  setSwitcherProtection(isEnabled: boolean): void;
   /** The ISO 4217 code of the phone's region, if it has one. */
   getLocaleCurrency(): string | null;
   DayPicker: ComponentType<PickerProps<Day>>;

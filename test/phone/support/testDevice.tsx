@@ -4,6 +4,8 @@ import type { Device, PickerProps } from '@/device/device';
 
 import { createMemoryDevice } from '../../support/memoryDevice';
 import { createMemoryFiles } from '../../support/memoryFiles';
+import { TestBiometrics } from '../../support/TestBiometrics';
+import { TestNotifier } from '../../support/TestNotifier';
 
 /** A test selects a value with `fireEvent.changeText`. */
 function TextPicker({ label, value, onChange }: PickerProps<string>) {
@@ -16,6 +18,9 @@ export function createTestDevice(apiUrl: string) {
     apiUrl,
     files: createMemoryFiles(),
     haptics: { play: jest.fn() },
+    notifier: new TestNotifier(),
+    biometrics: new TestBiometrics(),
+    setSwitcherProtection: jest.fn(),
     getLocaleCurrency: () => 'GBP',
     DayPicker: TextPicker,
     TimePicker: TextPicker,
