@@ -1,3 +1,5 @@
+import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
@@ -6,4 +8,6 @@ declare module '@/navigation/params' {
   }
 }
 
-export const reminderRoutes: StackRoute[] = [];
+export const reminderRoutes: StackRoute[] = [
+  { name: 'Reminders', path: 'reminders', getScreen: () => RemindersScreen },
+];

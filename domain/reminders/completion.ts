@@ -2,7 +2,6 @@ import { type Day, getLocalDay } from '../calendar/day';
 import { combineDayAndTime, getLocalTime, type Instant } from '../calendar/instant';
 import { findRow, type Ledger } from '../ledger/ledger';
 import { LedgerDraft } from '../ledger/LedgerDraft';
-import { deriveId } from '../records/ids';
 import { isLiveRow } from '../records/rows';
 import type { Reminder } from '../records/schema';
 import { RecordError } from '../records/validation';
@@ -20,10 +19,6 @@ export interface Completion {
   amountMinor: number | null;
   /** The odometer at a service. */
   reading?: number | null;
-}
-
-function deriveReadingId(reminder: Reminder): string {
-  return deriveId('service-reading', reminder.id);
 }
 
 function buildFinish(
@@ -73,8 +68,9 @@ export function buildCompletion(
     ...buildPayment(reminder, completion),
   ];
   if (vehicleId !== null && reading !== null) {
+    // A cost and its reading share an id.
     changes.push(
-      upsertRow('mileage-logs', deriveReadingId(reminder), { vehicleId, date, reading }),
+      upsertRow('mileage-logs', derivePaymentId(reminder), { vehicleId, date, reading }),
     );
   }
   return changes;
@@ -116,7 +112,7 @@ export function buildUndo(ledger: Ledger, id: string): Change[] {
   }
 
   const next = findRow(ledger, 'reminders', deriveNextOccurrenceId(reminder));
-  const mileageLog = findRow(ledger, 'mileage-logs', deriveReadingId(reminder));
+  const mileageLog = findRow(ledger, 'mileage-logs', derivePaymentId(reminder));
   return [
     updateRow('reminders', id, PENDING_VALUES, options),
     buildPaymentDeletion(reminder),

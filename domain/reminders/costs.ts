@@ -1,4 +1,4 @@
-import { addDays, type Day, type DayRange, isInRange } from '../calendar/day';
+import { addDays, ALL_TIME, type Day, type DayRange, isInRange } from '../calendar/day';
 import type { Ledger } from '../ledger/ledger';
 import { divideAmount, sumAmounts } from '../money/amount';
 import type { Reminder } from '../records/schema';
@@ -44,6 +44,15 @@ export function listCostsDue(ledger: Ledger, range: DayRange, today: Day): CostD
   return costs.sort((left, right) => compareStrings(left.day, right.day));
 }
 
+/** Each time that a cost fell due before today and is still unpaid. */
+export function listOverdueCosts(ledger: Ledger, today: Day): CostDue[] {
+  return listCostsDue(ledger, { start: ALL_TIME.start, end: addDays(today, -1) }, today);
+}
+
+export function listSubscriptions(ledger: Ledger): Reminder[] {
+  return listPendingReminders(ledger).filter(({ type }) => type === 'subscription');
+}
+
 export function sumCostsDue(costs: readonly CostDue[]): number {
   return sumAmounts(costs, (cost) => cost.amountMinor);
 }
@@ -51,7 +60,7 @@ export function sumCostsDue(costs: readonly CostDue[]): number {
 /** What the repeating subscriptions cost at their current prices. A year has 52 weeks. */
 export function getSubscriptionCosts(ledger: Ledger): SubscriptionCosts {
   const yearlyMinor = sumAmounts(
-    listPendingReminders(ledger).filter(({ type }) => type === 'subscription'),
+    listSubscriptions(ledger),
     ({ expectedAmountMinor, repeat, repeatInterval }) =>
       divideAmount((expectedAmountMinor ?? 0) * PERIODS_PER_YEAR[repeat], repeatInterval),
   );

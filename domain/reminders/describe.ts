@@ -4,14 +4,15 @@ import { getLocalTime, type Instant } from '../calendar/instant';
 import { findRow, type Ledger } from '../ledger/ledger';
 import type { Reminder } from '../records/schema';
 import { formatInteger } from '../text/text';
+import { formatDistance } from '../vehicles/readings';
 import { isMileageReached } from './due';
 
 export const PERIOD_NOUNS = { weekly: 'week', monthly: 'month', yearly: 'year' };
 const PERIOD_ADVERBS = { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' };
 
 function formatMileage(ledger: Ledger, { vehicleId }: Reminder, mileage: number): string {
-  const unit = findRow(ledger, 'vehicles', vehicleId)?.odometerUnit ?? 'on the odometer';
-  return `${formatInteger(mileage)} ${unit}`;
+  const unit = findRow(ledger, 'vehicles', vehicleId)?.odometerUnit;
+  return unit ? formatDistance(mileage, unit) : `${formatInteger(mileage)} (no vehicle)`;
 }
 
 /** `Tomorrow at 09:00`, or `Fri 5 Mar at 09:00`. */

@@ -2,22 +2,15 @@ import { addDays, type Day, getLocalDay } from '../calendar/day';
 import { combineDayAndTime } from '../calendar/instant';
 import { memoizeByIdentity } from '../collections/maps';
 import { type Ledger, listRows } from '../ledger/ledger';
-import type { MileageLog, Reminder } from '../records/schema';
+import type { Reminder } from '../records/schema';
 import { compareStrings } from '../text/text';
+import { listReadings } from '../vehicles/readings';
 
 export type DueState = 'overdue' | 'today' | 'upcoming';
 
-const indexLatestReadings = memoizeByIdentity((logs: readonly MileageLog[]) => {
-  const readings = new Map<string | null, number>();
-  for (const { vehicleId, reading } of logs) {
-    readings.set(vehicleId, Math.max(reading, readings.get(vehicleId) ?? 0));
-  }
-  return readings;
-});
-
 /** The highest reading of the reminder's vehicle, or null without a vehicle or a reading. */
 export function getVehicleReading(ledger: Ledger, { vehicleId }: Reminder): number | null {
-  return indexLatestReadings(listRows(ledger, 'mileage-logs')).get(vehicleId) ?? null;
+  return vehicleId === null ? null : (listReadings(ledger, vehicleId)[0]?.reading ?? null);
 }
 
 export function isMileageReached(ledger: Ledger, reminder: Reminder): boolean {

@@ -17,8 +17,9 @@ function assertConsistent(reminder: Reminder): void {
   if ((reminder.autoPay || reminder.isIncome) && !reminder.expectedAmountMinor) {
     errors.expectedAmountMinor = 'Enter the amount to log each time';
   }
-  if ((dueMileage !== null || repeatDistance !== null) && reminder.vehicleId === null) {
-    errors.vehicleId = 'Choose the vehicle whose mileage counts';
+  if (reminder.vehicleId === null) {
+    if (dueMileage !== null) errors.dueMileage = 'Needs a vehicle';
+    if (repeatDistance !== null) errors.repeatDistance = 'Needs a vehicle';
   }
   if (repeatUntil !== null && deadline !== null && repeatUntil < deadline) {
     errors.repeatUntil = 'Can’t be before the due date';

@@ -17,6 +17,13 @@ const CATEGORY_IDS_BY_TYPE: Record<Reminder['type'], string> = {
   task: other.id,
 };
 
+const USUALLY_FREE_TYPES: readonly Reminder['type'][] = ['appointment', 'travel', 'task'];
+
+/** Whether marking it done should ask for an amount. */
+export function isPayable({ type, expectedAmountMinor }: Reminder): boolean {
+  return expectedAmountMinor !== null || !USUALLY_FREE_TYPES.includes(type);
+}
+
 /** The expense or income for a completion. The write rules turn a deleted category into Other. */
 export function getPaymentValues(
   reminder: Reminder,

@@ -1,0 +1,16 @@
+import type { Reminder } from '@waypurse/domain/records/schema';
+import { findPayment } from '@waypurse/domain/reminders/payment';
+import type { ReactNode } from 'react';
+
+import { Money } from '@/components/Money';
+import { useLedger } from '@/data/ledger';
+
+/** The expected amount of a pending reminder, or the logged amount of a finished one. */
+export function ReminderAmount({ reminder }: { reminder: Reminder }): ReactNode {
+  const ledger = useLedger();
+  const amountMinor =
+    reminder.status === 'pending'
+      ? reminder.expectedAmountMinor
+      : findPayment(ledger, reminder)?.amountMinor;
+  return amountMinor ? <Money amountMinor={amountMinor} isInflow={reminder.isIncome} /> : null;
+}
