@@ -1,3 +1,6 @@
 import type { Files } from '@/device/files';
 
-export const files: Files = {};
+import { fileExchange } from './fileExchange';
+import { fileStorage } from './fileStorage';
+
+export const files: Files = { ...fileExchange, ...fileStorage };

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { toInstant } from '@waypurse/domain/calendar/instant';
+import type { FileTable } from '@waypurse/domain/files/fileRecord';
+import { formatFileSize } from '@waypurse/domain/files/format';
+import { detectMimeType } from '@waypurse/domain/files/validation';
 import * as field from '@waypurse/domain/records/fields';
 import { isTombstone } from '@waypurse/domain/records/rows';
 import type { FieldValues } from '@waypurse/domain/records/schema';
-import { formatInteger } from '@waypurse/domain/text/text';
 import { resolveLinks } from '@waypurse/domain/writes/links';
 
 import { ApiError } from '../http/ApiError';
@@ -13,10 +15,7 @@ import { RecordWriter } from '../records/RecordWriter';
 import { createRequestParser } from '../records/createRequestParser';
 import { toWireRow, type WireRow } from '../records/wireRow';
 import type { FileStore } from '../store/store';
-import { detectMimeType } from './detectMimeType';
 import { decryptFile, encryptFile } from './fileCipher';
-
-export const BYTES_PER_MEGABYTE = 1024 ** 2;
 
 export class FileService {
   constructor(private readonly parts: Pick<AppParts, 'store' | 'fileKey' | 'limits' | 'clock'>) {}
@@ -24,7 +23,7 @@ export class FileService {
   /** Stores a file and its row together. A repeated upload returns the stored row or tombstone. */
   async uploadFile(
     userId: string,
-    table: 'vehicle-documents' | 'attachments',
+    table: FileTable,
     values: FieldValues,
     content: Buffer,
   ): Promise<WireRow> {
@@ -75,8 +74,7 @@ export class FileService {
   private async assertQuota(files: FileStore, addedBytes: number): Promise<void> {
     const { fileQuotaBytes } = this.parts.limits;
     if ((await files.getUsedBytes()) + addedBytes <= fileQuotaBytes) return;
-    const megabytes = formatInteger(Math.round(fileQuotaBytes / BYTES_PER_MEGABYTE));
-    const message = `Your files would take more than ${megabytes} MB. Delete some to make room.`;
+    const message = `Your files would take more than ${formatFileSize(fileQuotaBytes)}. Delete some to make room.`;
     throw ApiError.forField(413, 'quota_exceeded', 'file', message);
   }
 }

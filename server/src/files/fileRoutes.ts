@@ -1,14 +1,21 @@
 import { promisify } from 'node:util';
 
+import { FileError, type FileErrorCode } from '@waypurse/domain/files/validation';
 import type { FieldValues } from '@waypurse/domain/records/schema';
 import { MAX_FILE_BYTES } from '@waypurse/domain/records/tables/files';
-import { type Request, type Response, Router } from 'express';
+import { type ErrorRequestHandler, type Request, type Response, Router } from 'express';
 import multer, { MulterError } from 'multer';
 
 import { getUserId } from '../auth/requireSession';
 import { ApiError, createFieldError } from '../http/ApiError';
 import { omitEmptyFields } from '../http/input';
-import { BYTES_PER_MEGABYTE, type FileService } from './FileService';
+import type { FileService } from './FileService';
+
+const FILE_ERROR_STATUSES: Record<FileErrorCode, number> = {
+  empty_file: 400,
+  file_too_large: 413,
+  unsupported_file_type: 415,
+};
 
 const parseMultipartBody = promisify(
   multer({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 20, fieldSize: 10_000 } }).single(
@@ -17,10 +24,9 @@ const parseMultipartBody = promisify(
 );
 
 /** The parser writes only to memory, so each of its errors is a fault in the request. */
-function convertMultipartError(error: Error): ApiError {
+function convertMultipartError(error: Error): ApiError | FileError {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    const message = `This file is too large. The size limit is ${MAX_FILE_BYTES / BYTES_PER_MEGABYTE} MB.`;
-    return ApiError.forField(413, 'file_too_large', 'file', message);
+    return new FileError('file_too_large');
   }
   return new ApiError(400, 'malformed_request', `Malformed multipart body: ${error.message}`);
 }
@@ -37,6 +43,11 @@ async function readUpload(
   if (!request.file) throw createFieldError('file', 'Required, as a multipart file');
   return { values: omitEmptyFields(request.body), content: request.file.buffer };
 }
+
+const convertFileError: ErrorRequestHandler = (error, _request, _response, next) => {
+  if (!(error instanceof FileError)) return next(error);
+  next(ApiError.forField(FILE_ERROR_STATUSES[error.code], error.code, 'file', error.message));
+};
 
 export function createFileRoutes(files: FileService): Router {
   const router = Router();
@@ -59,5 +70,5 @@ export function createFileRoutes(files: FileService): Router {
     response.attachment().type(mimeType).send(content);
   });
 
-  return router;
+  return router.use(convertFileError);
 }
