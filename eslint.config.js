@@ -101,6 +101,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Its packages are installed only by those who benchmark against the peer.
+    files: ['bench/peer/**'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
