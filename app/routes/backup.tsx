@@ -1,3 +1,5 @@
+import { BackupScreen } from '@/screens/backup/BackupScreen';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
@@ -6,4 +8,6 @@ declare module '@/navigation/params' {
   }
 }
 
-export const backupRoutes: StackRoute[] = [];
+export const backupRoutes: StackRoute[] = [
+  { name: 'Backup', path: 'backup', getScreen: () => BackupScreen },
+];

@@ -1,7 +1,6 @@
 import { getFieldValue } from '../records/rows';
 import { type Attachment, TABLE_METADATA, type VehicleDocument } from '../records/schema';
 import type { TableName } from '../records/tableNames';
-import type { RowParser } from '../records/validation';
 
 export const FILE_TABLES = ['vehicle-documents', 'attachments'] as const;
 export type FileTable = (typeof FILE_TABLES)[number];
@@ -31,9 +30,4 @@ export function getParentLink(
     if (typeof id === 'string') return { field, table: parent, id };
   }
   throw new Error(`values must set one link of ${table}`);
-}
-
-/** @throws RecordError unless `input` is a valid row of a file that has yet to be uploaded. */
-export function parseFileRecord(parser: RowParser, table: FileTable, input: unknown): FileRecord {
-  return { table, row: parser.parseRow(table, input, ['storageKey']) } as FileRecord;
 }

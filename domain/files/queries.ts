@@ -4,7 +4,7 @@ import type { Row } from '../records/schema';
 import { compareNames, compareStrings } from '../text/text';
 import { FILE_TABLES, type FileRecord, type FileTable, getParentLink } from './fileRecord';
 
-function toFileRecords(table: FileTable, rows: readonly Row<FileTable>[]): FileRecord[] {
+export function toFileRecords(table: FileTable, rows: readonly Row<FileTable>[]): FileRecord[] {
   return rows.map((row) => ({ table, row }) as FileRecord);
 }
 

@@ -36,12 +36,9 @@ export async function readFileContent(
   storage: FileStorage,
   { userId, send }: Account,
   record: FileRecord,
-  signal?: AbortSignal,
 ): Promise<Uint8Array> {
   const path = getLocalPath(userId, record.row);
-  return (await storage.hasFile(path))
-    ? storage.readFile(path)
-    : downloadFile(send, record, signal);
+  return (await storage.hasFile(path)) ? storage.readFile(path) : downloadFile(send, record);
 }
 
 export async function removeCopiesExcept(

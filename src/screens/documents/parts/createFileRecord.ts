@@ -1,10 +1,6 @@
 import { getLocalDay } from '@waypurse/domain/calendar/day';
 import { toInstant } from '@waypurse/domain/calendar/instant';
-import {
-  type FileRecord,
-  type FileTable,
-  parseFileRecord,
-} from '@waypurse/domain/files/fileRecord';
+import type { FileRecord, FileTable } from '@waypurse/domain/files/fileRecord';
 import { RowParser } from '@waypurse/domain/records/validation';
 
 import type { AcceptedFile } from './useFilePicker';
@@ -15,5 +11,6 @@ export function createFileRecord(table: FileTable, values: object, file: Accepte
   // A file's row has no amount, so `minorDigits` is never read.
   const parser = new RowParser({ today: getLocalDay(updatedAt), minorDigits: 0 });
   const metadata = { updatedAt, mimeType: file.mimeType, sizeBytes: file.content.length };
-  return parseFileRecord(parser, table, { ...values, ...metadata });
+  const row = parser.parseRow(table, { ...values, ...metadata }, ['storageKey']);
+  return { table, row } as FileRecord;
 }
