@@ -1,4 +1,4 @@
-import type { DayRange } from '../calendar/day';
+import { ALL_TIME, type DayRange } from '../calendar/day';
 import { addToTotal, getOrInsert, groupBy, memoizeByIdentity } from '../collections/maps';
 import { listExpensesByMonth } from '../expenses/queries';
 import type { Ledger } from '../ledger/ledger';
@@ -24,6 +24,15 @@ function findCommonest(values: readonly string[]): string {
   return commonest;
 }
 
+function buildMerchant(key: string, expenses: readonly Expense[]): Merchant {
+  return {
+    key,
+    name: findCommonest(expenses.map((expense) => expense.merchant ?? key)).trim(),
+    categoryId: findCommonest(expenses.map((expense) => expense.categoryId)),
+    expenses,
+  };
+}
+
 /** Groups expenses by merchant key, keeping their order. Those without a merchant are left out. */
 export const groupByMerchant = memoizeByIdentity(
   (expenses: readonly Expense[]): ReadonlyMap<string, readonly Expense[]> => {
@@ -46,11 +55,15 @@ export function listMerchants(ledger: Ledger, range: DayRange): Merchant[] {
     }
   }
   return [...expensesByKey]
-    .map(([key, expenses]) => ({
-      key,
-      name: findCommonest(expenses.map((expense) => expense.merchant ?? key)).trim(),
-      categoryId: findCommonest(expenses.map((expense) => expense.categoryId)),
-      expenses,
-    }))
+    .map(([key, expenses]) => buildMerchant(key, expenses))
     .sort((left, right) => right.expenses.length - left.expenses.length);
+}
+
+/** The merchant of which `name` is a spelling, with its whole history. */
+export function findMerchant(ledger: Ledger, name: string): Merchant | undefined {
+  const key = normalizeText(name);
+  const expenses = listExpensesByMonth(ledger, ALL_TIME).flatMap(
+    (monthExpenses) => groupByMerchant(monthExpenses).get(key) ?? [],
+  );
+  return expenses.length === 0 ? undefined : buildMerchant(key, expenses);
 }
