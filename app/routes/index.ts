@@ -1,22 +1,22 @@
 import type { StackRoute, TabRoute } from '../navigation/route';
+import { backupRoutes } from './backup';
 import { budgetRoutes } from './budgets';
 import { categoryRoutes } from './categories';
-import { expenseRoutes, expensesTab } from './expenses';
-import { reminderRoutes } from './reminders';
-import { vehicleRoutes } from './vehicles';
 import { eventRoutes } from './events';
+import { expenseRoutes, expensesTab } from './expenses';
 import { goalRoutes } from './goals';
-import { timelineRoutes, timelineTabs } from './timeline';
-import { insightRoutes } from './insights';
-import { incomeRoutes } from './incomes';
-import { importRoutes } from './imports';
-import { backupRoutes } from './backup';
 import { homeTab } from './home';
+import { importRoutes } from './imports';
+import { incomeRoutes } from './incomes';
+import { insightRoutes, insightsTab } from './insights';
 import { notSavedRoutes } from './notSaved';
+import { reminderRoutes } from './reminders';
 import { settingsRoutes } from './settings';
+import { timelineRoutes, timelineTabs } from './timeline';
+import { vehicleRoutes } from './vehicles';
 
 /** In the order of the tab bar. */
-export const TAB_ROUTES: readonly TabRoute[] = [homeTab, expensesTab, ...timelineTabs];
+export const TAB_ROUTES: readonly TabRoute[] = [homeTab, expensesTab, insightsTab, ...timelineTabs];
 
 /** The screens that a signed-in user can open above the tabs. */
 export const STACK_ROUTES: readonly StackRoute[] = [

@@ -1,13 +1,15 @@
-import { hasAnyExpense } from '@waypurse/domain/expenses/filters';
 import type { ReactNode } from 'react';
 
+import { useChartPreload } from '@/components/charts/loadCanvases';
 import { PanelScreen } from '@/components/layout/PanelScreen';
 import { StatRow } from '@/components/layout/StatTile';
-import { useLedger } from '@/data/ledger';
+import { CopyLimitsOffer } from '@/screens/budgets/CopyLimitsOffer';
+import { LeftToSpend } from '@/screens/incomes/LeftToSpend';
+import { NotificationBanner } from '@/screens/notifications/NotificationBanner';
+import { GettingStarted } from '@/screens/welcome/GettingStarted';
 
 import { AvatarButton } from './sections/AvatarButton';
-import { BudgetWarnings } from './sections/BudgetWarnings';
-import { FirstExpensePrompt } from './sections/FirstExpensePrompt';
+import { Briefing } from './sections/Briefing';
 import { Greeting } from './sections/Greeting';
 import { HealthScoreTile } from './sections/HealthScoreTile';
 import { LatestExpenses } from './sections/LatestExpenses';
@@ -17,7 +19,7 @@ import { SpentTodayTile } from './sections/SpentTodayTile';
 
 /** The daily briefing. It renders during start-up, so a section must accept a partial ledger. */
 export function HomeScreen(): ReactNode {
-  const ledger = useLedger();
+  useChartPreload();
   return (
     <PanelScreen
       title={<Greeting />}
@@ -33,8 +35,11 @@ export function HomeScreen(): ReactNode {
       }
     >
       <Shortcuts />
-      {!hasAnyExpense(ledger) && <FirstExpensePrompt />}
-      <BudgetWarnings />
+      <GettingStarted />
+      <LeftToSpend />
+      <CopyLimitsOffer />
+      <Briefing />
+      <NotificationBanner />
       <LatestExpenses />
     </PanelScreen>
   );

@@ -13,13 +13,16 @@ import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
 /** A shortcut's route name is also its label. */
 const SHORTCUTS = [
   { route: 'Budgets', icon: 'gauge' },
-  { route: 'Categories', icon: 'tag-multiple' },
+  { route: 'Vehicles', icon: 'car' },
+  { route: 'Events', icon: 'calendar-star' },
+  { route: 'Goals', icon: 'piggy-bank' },
+  { route: 'Reminders', icon: 'bell' },
 ] as const satisfies { route: keyof StackParams; icon: IconName }[];
 
 export function Shortcuts(): ReactNode {
   const navigation = useNavigation();
   return (
-    <Inline gap="none" justify="center" style={styles.row}>
+    <Inline gap="none" style={styles.row}>
       {SHORTCUTS.map(({ route, icon }) => (
         <Pressable
           key={route}
@@ -45,6 +48,6 @@ export function Shortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.sm },
-  shortcut: { flex: 1, maxWidth: '25%', alignItems: 'center', gap: spacing.label },
+  shortcut: { flex: 1, alignItems: 'center', gap: spacing.label },
   pressed: { transform: [{ scale: motion.pressedScale }] },
 });

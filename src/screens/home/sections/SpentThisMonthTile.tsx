@@ -10,7 +10,8 @@ import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { Text } from '@/components/Text';
 import { useCurrentMonth, useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
-import { BudgetBar } from '@/screens/budgets/BudgetBar';
+
+import { MonthBudgetBar } from './MonthBudgetBar';
 
 export function SpentThisMonthTile(): ReactNode {
   const navigation = useNavigation();
@@ -21,12 +22,6 @@ export function SpentThisMonthTile(): ReactNode {
   const range = getMonthRange(month, user.monthStartDay);
   const { everydayMinor, eventMinor } = getSpendingTotals(ledger, range);
   const budgets = getBudgetSummary(ledger, month);
-  const { spentMinor, limitMinor } = budgets.total;
-  // The bar covers only the categories that have a limit, which may be part of the headline.
-  const budgetCaption =
-    spentMinor === everydayMinor
-      ? `Of ${formatMoney(limitMinor, user)} budgeted`
-      : `${formatMoney(spentMinor, user)} of it from budgets`;
 
   return (
     <HeadlineTile
@@ -35,7 +30,7 @@ export function SpentThisMonthTile(): ReactNode {
       caption={user.monthStartDay === 1 ? undefined : formatDayRange(range, today)}
       onPress={() => navigation.navigate('FilteredExpenses', { month, isEverydayOnly: true })}
     >
-      {budgets.lines.length > 0 && <BudgetBar progress={budgets.total} caption={budgetCaption} />}
+      {budgets.lines.length > 0 && <MonthBudgetBar budgets={budgets} />}
       {eventMinor !== 0 && (
         <Text variant="caption">{`Plus ${formatMoney(eventMinor, user)} on events`}</Text>
       )}
