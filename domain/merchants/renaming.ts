@@ -3,6 +3,7 @@ import type { Reminder } from '../records/schema';
 import { normalizeText } from '../text/text';
 import { type Change, updateRow } from '../writes/changes';
 import { findMerchant, type Merchant } from './merchants';
+import { suggestMerchants } from './suggestions';
 
 /** A completion on another phone must win, or the rename would reopen a paid bill. */
 const REMINDER_OPTIONS = { isAutomatic: true };
@@ -16,6 +17,18 @@ export function findMergeTarget(
   return normalizeText(oldName) === normalizeText(newName)
     ? undefined
     : findMerchant(ledger, newName);
+}
+
+/** Other merchants that match `typedName`, or its first word while it is still `oldName`. */
+export function suggestMergeTargets(
+  ledger: Ledger,
+  oldName: string,
+  typedName: string,
+): Merchant[] {
+  const oldKey = normalizeText(oldName);
+  const [firstWord = ''] = oldKey.split(' ');
+  const query = typedName === oldName ? firstWord : typedName;
+  return suggestMerchants(ledger, query).filter(({ key }) => key !== oldKey);
 }
 
 /** Without a merchant, a pending cost is matched by title, as it is in the forecast. */
