@@ -1,6 +1,6 @@
 import type { ExpenseFilter } from '@waypurse/domain/expenses/filters';
 
-import { ExpensesScreen } from '@/screens/expenses/ExpensesScreen';
+import { ExpensesScreen, FilteredExpensesScreen } from '@/screens/expenses/ExpensesScreen';
 
 import type { StackRoute, TabRoute } from '../navigation/route';
 
@@ -22,5 +22,5 @@ export const expensesTab: TabRoute = {
 };
 
 export const expenseRoutes: StackRoute[] = [
-  { name: 'FilteredExpenses', path: 'expenses/filtered', getScreen: () => ExpensesScreen },
+  { name: 'FilteredExpenses', path: 'expenses/filtered', getScreen: () => FilteredExpensesScreen },
 ];

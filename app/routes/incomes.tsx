@@ -1,5 +1,7 @@
 import type { PeriodFilter } from '@waypurse/domain/expenses/filters';
 
+import { IncomeScreen } from '@/screens/incomes/IncomeScreen';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
@@ -8,4 +10,6 @@ declare module '@/navigation/params' {
   }
 }
 
-export const incomeRoutes: StackRoute[] = [];
+export const incomeRoutes: StackRoute[] = [
+  { name: 'Income', path: 'income', getScreen: () => IncomeScreen },
+];

@@ -4,6 +4,7 @@ import { getUser, type Ledger } from '../ledger/ledger';
 import { groupByMerchant } from '../merchants/merchants';
 import type { Expense } from '../records/schema';
 import { normalizeText } from '../text/text';
+import { type CostType, getCostType } from '../vehicles/costs';
 import { isEverydayExpense, sumExpenses } from './amounts';
 import { listExpensesByMonth } from './queries';
 import { searchExpenses } from './search';
@@ -23,7 +24,7 @@ export interface ExpenseFilter extends PeriodFilter {
   isEverydayOnly?: boolean;
   vehicleId?: string;
   /** A vehicle's expense without a cost type counts as `other`. */
-  vehicleCostType?: NonNullable<Expense['vehicleCostType']>;
+  vehicleCostType?: CostType;
   /** One merchant, in any of its spellings. */
   merchant?: string;
   search?: string;
@@ -40,10 +41,6 @@ export function getFilterRange(filter: PeriodFilter, monthStartDay: number): Day
     : { start: filter.start ?? ALL_TIME.start, end: filter.end ?? ALL_TIME.end };
 }
 
-function getCostType({ vehicleId, vehicleCostType }: Expense): Expense['vehicleCostType'] {
-  return vehicleId === null ? null : (vehicleCostType ?? 'other');
-}
-
 function selectMerchant(expenses: readonly Expense[], merchant?: string): readonly Expense[] {
   return merchant ? (groupByMerchant(expenses).get(normalizeText(merchant)) ?? []) : expenses;
 }
@@ -53,7 +50,8 @@ function matchesLinks(expense: Expense, filter: ExpenseFilter): boolean {
     (!filter.categoryId || expense.categoryId === filter.categoryId) &&
     (!filter.eventId || expense.eventId === filter.eventId) &&
     (!filter.vehicleId || expense.vehicleId === filter.vehicleId) &&
-    (!filter.vehicleCostType || getCostType(expense) === filter.vehicleCostType) &&
+    (!filter.vehicleCostType ||
+      (expense.vehicleId !== null && getCostType(expense) === filter.vehicleCostType)) &&
     (!filter.isEverydayOnly || isEverydayExpense(expense))
   );
 }

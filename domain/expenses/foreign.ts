@@ -35,16 +35,20 @@ export function formatForeignAmount(foreign: ForeignAmount, homeCurrency: string
   return isAmbiguous ? `${text} ${foreignCurrency}` : text;
 }
 
+/** The rate that was typed, or the one that the two amounts imply. Null if it is not foreign. */
+export function getExchangeRate(expense: Expense, homeUnit: MoneyUnit): string | null {
+  const foreign = getForeignAmount(expense, homeUnit.currency);
+  return foreign && (expense.exchangeRate ?? deriveRate(foreign, expense.amountMinor, homeUnit));
+}
+
 /** The currency and rate of the event's latest foreign expense, or null if it has none. */
-export function findTripCurrency(ledger: Ledger, eventId: string): TripCurrency | null {
+export function findTripCurrency(ledger: Ledger, eventId?: string | null): TripCurrency | null {
+  if (!eventId) return null;
   const user = getUser(ledger);
-  for (const expense of findRows(ledger, 'expenses', 'eventId', eventId).sort(compareNewestFirst)) {
-    const foreign = getForeignAmount(expense, user.currency);
-    if (!foreign) continue;
-    return {
-      foreignCurrency: foreign.foreignCurrency,
-      exchangeRate: expense.exchangeRate ?? deriveRate(foreign, expense.amountMinor, user),
-    };
-  }
-  return null;
+  const latest = findRows(ledger, 'expenses', 'eventId', eventId)
+    .sort(compareNewestFirst)
+    .find((expense) => getForeignAmount(expense, user.currency));
+  return latest?.foreignCurrency
+    ? { foreignCurrency: latest.foreignCurrency, exchangeRate: getExchangeRate(latest, user) }
+    : null;
 }

@@ -7,11 +7,16 @@ import { deriveId } from '../records/ids';
 import type { Expense } from '../records/schema';
 import { compareStrings } from '../text/text';
 
-export const MAX_PART_COUNT = 12;
+export const MAX_PART_COUNT = 8;
 
 /** Derived, so that two phones that split one purchase write the same rows. */
 export function derivePartId(mainId: string, index: number): string {
   return index === 0 ? mainId : deriveId('split-part', mainId, index);
+}
+
+/** Every id that a part other than the main one can have. */
+export function listSecondaryPartIds(mainId: string): string[] {
+  return Array.from({ length: MAX_PART_COUNT - 1 }, (_, index) => derivePartId(mainId, index + 1));
 }
 
 /** Every part of the purchase that includes `expenseId`, in entry order. Empty if it is not live. */

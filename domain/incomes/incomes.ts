@@ -18,6 +18,15 @@ export function listIncomes(ledger: Ledger, range: DayRange): Income[] {
   return sortIncomes(listRows(ledger, 'incomes')).filter(({ date }) => isInRange(date, range));
 }
 
+/** The incomes whose source or note contains every word of `query`, in their given order. */
+export function searchIncomes(incomes: readonly Income[], query: string): Income[] {
+  const words = normalizeText(query).split(' ');
+  return incomes.filter(({ source, note }) => {
+    const text = normalizeText(`${source ?? ''} ${note ?? ''}`);
+    return words.every((word) => text.includes(word));
+  });
+}
+
 export function sumIncomes(incomes: Iterable<Income>): number {
   return sumAmounts(incomes, (income) => income.amountMinor);
 }

@@ -11,11 +11,11 @@ import { useSheet } from '../overlays/SheetContext';
 import { useCloseRequest } from '../overlays/useCloseRequest';
 import { type Form, FormContext } from './FormContext';
 
-interface FormSheetProps extends Omit<SheetProps, 'footer' | 'hasUnsavedInput' | 'headerAction'> {
+interface FormSheetProps extends Omit<SheetProps, 'footer' | 'hasUnsavedInput'> {
   form: Form;
   submitLabel?: string;
   isSubmitDisabled?: boolean;
-  /** Adds a Delete button. */
+  /** Adds a Delete button after `headerAction`. */
   onDelete?(): void;
   /** Fixed beneath the buttons. */
   keypad?: ReactNode;
@@ -26,6 +26,7 @@ export function FormSheet({
   form,
   submitLabel = 'Save',
   isSubmitDisabled,
+  headerAction,
   onDelete,
   keypad,
   ...sheet
@@ -57,7 +58,12 @@ export function FormSheet({
       <Sheet
         {...sheet}
         hasUnsavedInput={form.isDirty}
-        headerAction={deleteButton ?? null}
+        headerAction={
+          <Inline gap="xs">
+            {headerAction}
+            {deleteButton}
+          </Inline>
+        }
         footer={
           <>
             {form.failure !== null && <Banner tone="negative" message={form.failure} />}

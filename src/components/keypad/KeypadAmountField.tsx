@@ -15,6 +15,8 @@ import { Text } from '../Text';
 
 interface KeypadAmountFieldProps extends FieldProps {
   unit: MoneyUnit;
+  /** Money coming in: green, with a plus sign. */
+  isInflow?: boolean;
   /** Called when the user turns to the amount, by a tap or by focusing it. */
   onActivate?(): void;
 }
@@ -25,6 +27,7 @@ interface KeypadAmountFieldProps extends FieldProps {
  */
 export function KeypadAmountField({
   unit,
+  isInflow = false,
   onActivate,
   ...field
 }: KeypadAmountFieldProps): ReactNode {
@@ -58,7 +61,12 @@ export function KeypadAmountField({
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.row}
       >
-        <Text variant="currencySymbol" color="secondaryText" allowFontScaling={false}>
+        <Text
+          variant="currencySymbol"
+          color={isInflow ? 'positive' : 'secondaryText'}
+          allowFontScaling={false}
+        >
+          {isInflow && '+'}
           {/* Pasted text can bring its own symbol. */}
           {text.includes(symbol) ? '' : symbol}
         </Text>
@@ -89,7 +97,7 @@ export function KeypadAmountField({
             onPress={activateField}
             onBlur={showParseError}
             onSubmitEditing={submit}
-            style={[styles.input, { fontSize }]}
+            style={[styles.input, isInflow && styles.inflow, { fontSize }]}
           />
         </View>
       </Pressable>
@@ -99,6 +107,7 @@ export function KeypadAmountField({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  inflow: { color: colors.positive },
   inputBox: { flexShrink: 1 },
   sizer: { paddingHorizontal: spacing.sm, opacity: 0 },
   input: {

@@ -15,6 +15,8 @@ export interface SheetProps extends SheetFrameProps {
   subtitle?: string;
   /** A control opposite the title. The default is a Close button, and null is none. */
   headerAction?: ReactNode;
+  /** Replaces the title row. `title` still names the sheet for screen readers. */
+  header?: ReactNode;
   /** Fixed beneath the title, such as a search box. */
   toolbar?: ReactNode;
   /** Fixed beneath the scrolling `children`, and always above the keyboard. */
@@ -25,6 +27,7 @@ export interface SheetProps extends SheetFrameProps {
 export function Sheet({
   subtitle,
   headerAction,
+  header,
   toolbar,
   footer,
   children,
@@ -34,24 +37,26 @@ export function Sheet({
   return (
     <SheetFrame {...frame}>
       <Stack gap="sm" style={styles.fixed}>
-        <Inline style={styles.header}>
-          <Stack gap="xxs" fill style={styles.titles}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {frame.title}
-            </Text>
-            {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-          </Stack>
-          {headerAction === undefined ? (
-            <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
-          ) : (
-            headerAction
-          )}
-        </Inline>
+        {header ?? (
+          <Inline style={styles.header}>
+            <Stack gap="xxs" fill style={styles.titles}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
+                {frame.title}
+              </Text>
+              {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+            </Stack>
+            {headerAction === undefined ? (
+              <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
+            ) : (
+              headerAction
+            )}
+          </Inline>
+        )}
         {toolbar}
       </Stack>
       <FormScrollView alwaysBounceVertical={false} contentStyle={styles.content}>

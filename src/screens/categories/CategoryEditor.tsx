@@ -6,12 +6,15 @@ import type { ReactNode } from 'react';
 import { TextField } from '@/components/fields/TextField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { type EditorProps, useRecordEditor } from '@/components/forms/useRecordEditor';
+import { useCurrentMonth } from '@/data/clock';
+import { RolloverField } from '@/screens/budgets/RolloverField';
 
 import { AppearanceFields } from './parts/AppearanceFields';
 
 export function CategoryEditor(props: EditorProps<'categories'>): ReactNode {
   const isFallback = props.initial?.id === OTHER_CATEGORY_ID;
-  const { sheetProps } = useRecordEditor('categories', props, {
+  const month = useCurrentMonth();
+  const { id, sheetProps } = useRecordEditor('categories', props, {
     noun: 'category',
     getName: (category) => category.name,
     defaults: { icon: 'tag', color: 'teal' },
@@ -36,6 +39,7 @@ export function CategoryEditor(props: EditorProps<'categories'>): ReactNode {
         }
       />
       <AppearanceFields />
+      <RolloverField categoryId={id} month={month} />
     </FormSheet>
   );
 }

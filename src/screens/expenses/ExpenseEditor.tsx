@@ -1,68 +1,72 @@
 import { listCategoriesByRecentUse } from '@waypurse/domain/categories/queries';
-import { findRow } from '@waypurse/domain/ledger/ledger';
-import { formatMoney } from '@waypurse/domain/money/format';
+import { getPaidUnit, isPaidAbroad } from '@waypurse/domain/expenses/purchaseDraft';
 import { type ReactNode, useState } from 'react';
 
-import { CategoryField } from '@/components/fields/CategoryField';
-import { RecentDayField } from '@/components/fields/RecentDayField';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { type EditorProps, useRecordEditor } from '@/components/forms/useRecordEditor';
-import { joinFacts } from '@/components/joinFacts';
-import { Keypad } from '@/components/keypad/Keypad';
-import { KeypadAmountField } from '@/components/keypad/KeypadAmountField';
+import { useKeypad } from '@/components/keypad/useKeypad';
+import { openSheet } from '@/components/overlays/overlayStore';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
+import { IncomeFields } from '@/screens/incomes/IncomeFields';
+import { useIncomeEditor } from '@/screens/incomes/useIncomeEditor';
 
-import { MerchantField } from './editor/MerchantField';
-import { MoreDetails } from './editor/MoreDetails';
+import { PurchaseFields } from './editor/PurchaseFields';
+import { RefundButton } from './editor/RefundButton';
+import { type PurchaseEditorProps, usePurchaseEditor } from './editor/usePurchaseEditor';
+import { type EntryKind, EntryKindSwitch } from './EntryKindSwitch';
 
-export function ExpenseEditor(props: EditorProps<'expenses'>): ReactNode {
+/** Edits an expense or a refund. Opened without `initial`, it can switch to adding an income. */
+export function ExpenseEditor(props: PurchaseEditorProps): ReactNode {
   const ledger = useLedger();
   const user = useUser();
   const today = useToday();
   // Read once, so that a sync never reorders the chips under the user's finger.
   const [categories] = useState(() => listCategoriesByRecentUse(ledger, today));
-  const [isKeypadVisible, setIsKeypadVisible] = useState(true);
+  const [entryKind, setEntryKind] = useState<EntryKind>('expense');
+  const editors = {
+    expense: usePurchaseEditor(props, categories[0]?.id),
+    income: useIncomeEditor({}),
+  };
+  const { form, id, isEditing, sheetProps } = editors[entryKind];
+  const purchase = editors.expense.form.values;
+  const keypad = useKeypad(form, entryKind === 'expense' ? getPaidUnit(purchase, user) : user);
 
-  const { form, isEditing, sheetProps } = useRecordEditor('expenses', props, {
-    noun: 'expense',
-    getName: ({ merchant, categoryId, amountMinor }) =>
-      joinFacts(
-        merchant ?? findRow(ledger, 'categories', categoryId)?.name,
-        amountMinor !== null && formatMoney(amountMinor, user),
-      ),
-    defaults: { date: today, categoryId: categories[0]?.id },
-  });
-  const [isCategoryChosen, setIsCategoryChosen] = useState(
-    isEditing || props.initial?.categoryId !== undefined,
-  );
-  const isAmountBlank = form.values.amountMinor === null && !form.typedTexts.amountMinor?.error;
+  function switchEntryKind(nextKind: EntryKind): void {
+    if (nextKind === entryKind) return;
+    const { amountMinor, date, note } = form.values;
+    const nextForm = editors[nextKind].form;
+    nextForm.setValues({ date, note });
+    if (!isPaidAbroad(purchase, user)) {
+      const typedText = form.typedTexts.amountMinor ?? { text: '', value: amountMinor };
+      nextForm.setTypedText('amountMinor', typedText);
+    }
+    setEntryKind(nextKind);
+  }
 
   return (
     <FormSheet
       {...sheetProps}
-      isSubmitDisabled={isAmountBlank}
-      keypad={isKeypadVisible && <Keypad name="amountMinor" unit={user} />}
+      {...keypad.sheetProps}
+      header={
+        props.initial ? undefined : <EntryKindSwitch value={entryKind} onChange={switchEntryKind} />
+      }
+      headerAction={
+        isEditing &&
+        purchase.kind === 'expense' && (
+          <RefundButton expenseId={id} onRefund={(refund) => openSheet(ExpenseEditor, refund)} />
+        )
+      }
     >
-      <KeypadAmountField
-        name="amountMinor"
-        label="Amount"
-        unit={user}
-        onActivate={() => setIsKeypadVisible(true)}
-      />
-      <MerchantField
-        onRecognize={({ categoryId }) => {
-          if (!isCategoryChosen) form.setValues({ categoryId });
-        }}
-      />
-      <CategoryField
-        name="categoryId"
-        label="Category"
-        categories={categories}
-        onChange={() => setIsCategoryChosen(true)}
-      />
-      <RecentDayField name="date" label="Date" isLabelHidden />
-      <MoreDetails onToggle={(isExpanded) => setIsKeypadVisible(!isExpanded)} />
+      {entryKind === 'expense' ? (
+        <PurchaseFields
+          id={id}
+          categories={categories}
+          hasChosenCategory={isEditing || props.initial?.categoryId !== undefined}
+          onKeypadNeeded={keypad.setIsVisible}
+        />
+      ) : (
+        <IncomeFields isNew onKeypadNeeded={keypad.setIsVisible} />
+      )}
     </FormSheet>
   );
 }

@@ -1,14 +1,18 @@
+import { formatForeignAmount, getForeignAmount } from '@waypurse/domain/expenses/foreign';
 import { DEFAULT_CATEGORIES } from '@waypurse/domain/records/defaultCategories';
 import type { Expense } from '@waypurse/domain/records/schema';
 import type { ReactNode } from 'react';
 
 import { CategoryTile } from '@/components/IconTile';
 import { joinFacts } from '@/components/joinFacts';
+import { Stack } from '@/components/layout/Stack';
 import { Money } from '@/components/Money';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { ListRow, type ListRowProps } from '@/components/rows/ListRow';
 import { PendingIcon } from '@/components/sync/PendingIcon';
-import { useRow } from '@/data/ledger';
+import { Text } from '@/components/Text';
+import { useRow, useUser } from '@/data/ledger';
+import { AttachmentIcon } from '@/screens/documents/AttachmentIcon';
 
 import { ExpenseEditor } from './ExpenseEditor';
 
@@ -20,16 +24,35 @@ interface ExpenseRowProps extends Partial<ListRowProps> {
 
 /** An expense, which opens its editor. Any `ListRow` prop overrides the default. */
 export function ExpenseRow({ expense, detail, ...overrides }: ExpenseRowProps): ReactNode {
-  const { id, merchant, note, amountMinor, kind } = expense;
+  const { id, merchant, note, amountMinor, kind, splitId } = expense;
+  const { currency } = useUser();
   const category = useRow('categories', expense.categoryId) ?? DEFAULT_CATEGORIES.other;
   const event = useRow('events', expense.eventId);
+  const foreign = getForeignAmount(expense, currency);
   return (
     <ListRow
       title={merchant ?? category.name}
-      subtitle={joinFacts(detail, merchant !== null && category.name, event?.name, note)}
+      subtitle={joinFacts(
+        detail,
+        kind === 'refund' && 'Refund',
+        merchant !== null && category.name,
+        splitId !== null && 'Split',
+        event?.name,
+        note,
+      )}
       leading={<CategoryTile category={category} />}
-      marker={<PendingIcon table="expenses" id={id} />}
-      trailing={<Money amountMinor={amountMinor} isInflow={kind === 'refund'} />}
+      marker={
+        <>
+          <AttachmentIcon parent={{ expenseId: id }} />
+          <PendingIcon table="expenses" id={id} />
+        </>
+      }
+      trailing={
+        <Stack gap="xxs" align="flex-end">
+          <Money amountMinor={amountMinor} isInflow={kind === 'refund'} />
+          {foreign && <Text variant="caption">{formatForeignAmount(foreign, currency)}</Text>}
+        </Stack>
+      }
       onPress={() => openSheet(ExpenseEditor, { initial: { id } })}
       {...overrides}
     />

@@ -1,4 +1,5 @@
-import type { BudgetSummary } from '@waypurse/domain/budgets/summary';
+import { formatCarried } from '@waypurse/domain/budgets/state';
+import { type BudgetSummary, sumLimits } from '@waypurse/domain/budgets/summary';
 import { formatMonth } from '@waypurse/domain/calendar/format';
 import type { Month } from '@waypurse/domain/calendar/month';
 import { formatMoney } from '@waypurse/domain/money/format';
@@ -17,7 +18,8 @@ interface BudgetTotalsProps {
   summary: BudgetSummary;
 }
 
-export function BudgetTotals({ month, summary: { lines, total } }: BudgetTotalsProps): ReactNode {
+export function BudgetTotals({ month, summary }: BudgetTotalsProps): ReactNode {
+  const { lines, total, carriedMinor } = summary;
   const user = useUser();
   const today = useToday();
   const label =
@@ -37,7 +39,11 @@ export function BudgetTotals({ month, summary: { lines, total } }: BudgetTotalsP
         />
       </HeadlineTile>
       <StatRow>
-        <StatTile label="Limits" value={formatMoney(total.limitMinor, user)} />
+        <StatTile
+          label="Limits"
+          value={formatMoney(sumLimits(summary), user)}
+          caption={carriedMinor === 0 ? undefined : formatCarried(carriedMinor, user)}
+        />
         <StatTile label="Used" value={formatMoney(total.spentMinor, user)} />
       </StatRow>
     </>

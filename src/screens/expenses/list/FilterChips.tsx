@@ -4,17 +4,13 @@ import type { LifeEvent } from '@waypurse/domain/records/schema';
 import { compareStrings } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { type Option, toCategoryOption } from '@/components/controls/option';
-import { MonthSheet } from '@/components/overlays/MonthSheet';
-import { openSheet } from '@/components/overlays/overlayStore';
-import { useToday } from '@/data/clock';
 import { useLedger, useRows } from '@/data/ledger';
 
-import { NO_PERIOD } from './filterParams';
-import { formatPeriod } from './formatPeriod';
+import { PeriodChip } from '../PeriodChip';
+import { DrillDownChips } from './DrillDownChips';
 
 const EVERYDAY_ONLY = 'everyday';
 
@@ -37,25 +33,10 @@ interface FilterChipsProps {
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
   const categories = listCategories(useLedger());
   const events = useRows('events');
-  const period = formatPeriod(filter, useToday());
-
-  function openMonthSheet(): void {
-    openSheet(MonthSheet, {
-      value: filter.month,
-      onSelect: (month) => onChange({ ...NO_PERIOD, month }),
-      alternative: { label: 'All time', onPress: () => onChange(NO_PERIOD) },
-    });
-  }
-
   return (
     <ChipRow>
-      <Chip
-        label={period}
-        accessibleName={`Month: ${period}`}
-        isSelected={(filter.month ?? filter.start ?? filter.end) !== undefined}
-        hasMenu
-        onPress={openMonthSheet}
-      />
+      <DrillDownChips filter={filter} onChange={onChange} />
+      <PeriodChip filter={filter} onChange={onChange} />
       <FilterChip
         label="Category"
         options={[

@@ -4,6 +4,7 @@ import {
   type FilteredExpenses,
   getFilterRange,
 } from '@waypurse/domain/expenses/filters';
+import { countPurchases } from '@waypurse/domain/expenses/purchases';
 import { formatMoney } from '@waypurse/domain/money/format';
 import { formatCount } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
@@ -13,7 +14,7 @@ import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { useToday } from '@/data/clock';
 import { useUser } from '@/data/ledger';
 
-import { formatPeriod } from './formatPeriod';
+import { formatPeriod } from '../formatPeriod';
 
 interface FilterTotalProps {
   filter: ExpenseFilter;
@@ -30,7 +31,7 @@ export function FilterTotal({ filter, result }: FilterTotalProps): ReactNode {
       label={joinFacts('Total', formatPeriod(filter, today))}
       value={formatMoney(result.allMinor, user)}
       caption={joinFacts(
-        formatCount(result.expenses.length, 'expense'),
+        formatCount(countPurchases(result.expenses), 'expense'),
         isOffsetMonth && formatDayRange(getFilterRange(filter, user.monthStartDay), today),
         includesEvents && `includes ${formatMoney(result.eventMinor, user)} on events`,
       )}

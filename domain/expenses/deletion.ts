@@ -1,0 +1,27 @@
+import { getUser, type Ledger } from '../ledger/ledger';
+import { sumAmounts } from '../money/amount';
+import { formatMoney } from '../money/format';
+import { buildCostDeletionChanges, describeCostDeletion } from '../vehicles/costDeletion';
+import { type Change, deleteRow } from '../writes/changes';
+import { listPurchaseParts } from './purchases';
+
+/** Deletes every part of the purchase whose main part is `mainId`. */
+export function buildPurchaseDeletion(ledger: Ledger, mainId: string): Change[] {
+  const partIds = new Set([mainId, ...listPurchaseParts(ledger, mainId).map(({ id }) => id)]);
+  return [
+    ...[...partIds].map((id) => deleteRow('expenses', id)),
+    ...buildCostDeletionChanges(ledger, mainId),
+  ];
+}
+
+export function describePurchaseDeletion(ledger: Ledger, mainId: string): string {
+  const parts = listPurchaseParts(ledger, mainId);
+  const totalMinor = sumAmounts(parts, (part) => part.amountMinor);
+  const sentences = [
+    parts.length > 1 &&
+      `It is split into ${parts.length} parts, ${formatMoney(totalMinor, getUser(ledger))} in all.`,
+    describeCostDeletion(ledger, mainId),
+    'This can’t be undone.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}

@@ -1,0 +1,32 @@
+import { listSecondaryPartIds } from '../../expenses/purchases';
+import { isLiveRow } from '../../records/rows';
+import { deleteWithCascade } from '../links';
+import type { RecordSet } from '../write';
+import { type AppliedWrite, selectWrites } from './appliedWrite';
+
+/**
+ * When two phones edit one purchase, its main part decides which edit wins. This removes the
+ * losing edit's other parts, which would otherwise be counted on top of the winner's total.
+ */
+export function deleteLosingSplitParts(
+  records: RecordSet,
+  appliedWrites: readonly AppliedWrite[],
+): void {
+  const writes = selectWrites(records, appliedWrites, 'expenses');
+  const writtenIds = new Set(writes.map(({ write }) => write.row.id));
+  for (const { previous, current } of writes) {
+    const splitId = current?.splitId ?? previous?.splitId;
+    const main = splitId ? records.getRow('expenses', splitId) : undefined;
+    if (!main) continue;
+
+    if (!isLiveRow(main) || main.splitId === null) {
+      const parts = listSecondaryPartIds(main.id).map((id) => records.getRow('expenses', id));
+      for (const { id } of parts.filter(isLiveRow)) {
+        deleteWithCascade(records, 'expenses', id, main.updatedAt);
+      }
+    } else if (current && !previous && !writtenIds.has(main.id)) {
+      const isOutdated = current.updatedAt < main.updatedAt;
+      if (isOutdated) deleteWithCascade(records, 'expenses', current.id, main.updatedAt);
+    }
+  }
+}
