@@ -39,3 +39,19 @@ test('the totals separate event spending, and subtract refunds', () => {
     everydayMinor: 319,
   });
 });
+
+test.each([
+  [{ merchant: ' CAFE rouge' }, 3],
+  [{ vehicleId: 'car' }, 12],
+  [{ vehicleId: 'car', vehicleCostType: 'fuel' }, 4],
+  [{ vehicleCostType: 'other' }, 8],
+])('the drill-down %j totals %i', (filter, totalMinor) => {
+  const expenses = [
+    { amountMinor: 1, merchant: 'Café Rouge' },
+    { amountMinor: 2, merchant: 'cafe rouge' },
+    { amountMinor: 4, merchant: 'Café Rouge Garage', vehicleId: 'car', vehicleCostType: 'fuel' },
+    { amountMinor: 8, vehicleId: 'car' },
+  ];
+
+  expect(filterExpenses(buildLedger({ expenses }), filter).allMinor).toBe(totalMinor);
+});

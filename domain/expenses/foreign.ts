@@ -1,5 +1,5 @@
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
-import { getNativeUnit } from '../money/amount';
+import { getNativeUnit, type MoneyUnit } from '../money/amount';
 import { getCurrency } from '../money/currency';
 import { deriveRate, type ForeignAmount } from '../money/exchange';
 import { formatMoney } from '../money/format';

@@ -20,8 +20,8 @@ export function deleteLosingSplitParts(
     if (!main) continue;
 
     if (!isLiveRow(main) || main.splitId === null) {
-      const parts = listSecondaryPartIds(main.id).map((id) => records.getRow('expenses', id));
-      for (const { id } of parts.filter(isLiveRow)) {
+      for (const id of listSecondaryPartIds(main.id)) {
+        if (!isLiveRow(records.getRow('expenses', id))) continue;
         deleteWithCascade(records, 'expenses', id, main.updatedAt);
       }
     } else if (current && !previous && !writtenIds.has(main.id)) {

@@ -31,8 +31,8 @@ export function BudgetEditor(props: EditorProps<'budgets'>): ReactNode {
     noun: 'limit',
     getName,
     defaults: { categoryId: categories[0]?.id },
-    toRow: ({ categoryId }) => (categoryId ? { id: deriveBudgetId(month, categoryId), month } : {}),
     getExtraValues: ({ categoryId }) => ({ rollover: hasRollover(categoryId) }),
+    toRow: ({ categoryId }) => (categoryId ? { id: deriveBudgetId(month, categoryId), month } : {}),
     buildChanges: (save, { categoryId, rollover }) =>
       categoryId === null || rollover === hasRollover(categoryId)
         ? [save]

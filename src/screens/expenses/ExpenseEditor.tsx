@@ -33,11 +33,11 @@ export function ExpenseEditor(props: PurchaseEditorProps): ReactNode {
 
   function switchEntryKind(nextKind: EntryKind): void {
     if (nextKind === entryKind) return;
-    const { amountMinor, date, note } = form.values;
+    const { date, note } = form.values;
     const nextForm = editors[nextKind].form;
     nextForm.setValues({ date, note });
     if (!isPaidAbroad(purchase, user)) {
-      const typedText = form.typedTexts.amountMinor ?? { text: '', value: amountMinor };
+      const typedText = form.typedTexts.amountMinor ?? { text: '', value: null };
       nextForm.setTypedText('amountMinor', typedText);
     }
     setEntryKind(nextKind);
