@@ -1,15 +1,13 @@
 import { type Day, getLocalDay } from '../calendar/day';
 import { combineDayAndTime, getLocalTime, type Instant } from '../calendar/instant';
 import { findRow, type Ledger } from '../ledger/ledger';
-import { LedgerDraft } from '../ledger/LedgerDraft';
-import { isLiveRow } from '../records/rows';
 import type { Reminder } from '../records/schema';
 import { RecordError } from '../records/validation';
 import { type Change, createRow, deleteRow, updateRow, upsertRow } from '../writes/changes';
 import { getVehicleReading } from './due';
 import { EXPECT_OPEN, requireOpenOccurrence } from './occurrence';
 import { getPaymentValues } from './payment';
-import { getNextOccurrence, PENDING_VALUES } from './recurrence';
+import { getNextOccurrence, hasNextOccurrence, PENDING_VALUES } from './recurrence';
 import { deriveNextOccurrenceId, derivePaymentId, getPaymentTable } from './series';
 
 export interface Completion {
@@ -89,8 +87,8 @@ export function buildSkip(ledger: Ledger, id: string, now: Instant): Change[] {
 export function canUndoFinish(ledger: Ledger, reminder: Reminder): boolean {
   if (reminder.status === 'pending') return false;
   if (reminder.completedAutomatically) return true;
-  const next = new LedgerDraft(ledger).getRow('reminders', deriveNextOccurrenceId(reminder));
-  return next === undefined || (isLiveRow<'reminders'>(next) && next.status === 'pending');
+  const next = findRow(ledger, 'reminders', deriveNextOccurrenceId(reminder));
+  return next ? next.status === 'pending' : !hasNextOccurrence(reminder);
 }
 
 /**

@@ -57,17 +57,19 @@ function getNextMileage(reminder: Reminder, readings: OdometerReadings): number 
   return nextMileage > latest ? nextMileage : latest + repeatDistance;
 }
 
+/** Whether finishing `reminder` creates another occurrence. */
+export function hasNextOccurrence(reminder: Reminder): boolean {
+  const { repeat, dueAt, repeatDistance, vehicleId, occurrenceIndex } = reminder;
+  if (repeat !== 'none' && dueAt !== null) return !iterateLaterDays(reminder).next().done;
+  return (
+    repeatDistance !== null && vehicleId !== null && isWithinCount(reminder, occurrenceIndex + 1)
+  );
+}
+
 /** The occurrence that follows `reminder`, or null if its series ends with it. */
 export function getNextOccurrence(reminder: Reminder, readings: OdometerReadings): Reminder | null {
-  const occurrenceIndex = reminder.occurrenceIndex + 1;
+  if (!hasNextOccurrence(reminder)) return null;
   const day = iterateLaterDays(reminder).next().value;
-  const dueMileage = getNextMileage(reminder, readings);
-  const repeatsByDate = reminder.repeat !== 'none' && reminder.dueAt !== null;
-  const hasNext = repeatsByDate
-    ? day !== undefined
-    : dueMileage !== null && isWithinCount(reminder, occurrenceIndex);
-  if (!hasNext) return null;
-
   const anchor = getAnchor(reminder);
   return {
     ...reminder,
@@ -75,9 +77,9 @@ export function getNextOccurrence(reminder: Reminder, readings: OdometerReadings
     ...PENDING_VALUES,
     id: deriveNextOccurrenceId(reminder),
     seriesId: getSeriesId(reminder),
-    occurrenceIndex,
+    occurrenceIndex: reminder.occurrenceIndex + 1,
     dueAt: day && anchor.anchorTime ? combineDayAndTime(day, anchor.anchorTime) : null,
-    dueMileage,
+    dueMileage: getNextMileage(reminder, readings),
     deadlineDate: null,
     pushSent: false,
   };

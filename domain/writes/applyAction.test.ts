@@ -114,6 +114,25 @@ describe('actions', () => {
     expect(listRows(applyActions(before, action), 'expenses')).toEqual([]);
   });
 
+  describe('with an expectation, on a reminder that was changed later', () => {
+    const updatedAt = '2027-01-01T00:00:05.000Z';
+    const before = buildLedger({ reminders: [{ id: parentId, updatedAt }] });
+    const complete = buildWrite('update', 'reminders', 1, { id: parentId, status: 'done' });
+    const action = [
+      { ...complete, expect: [{ status: 'pending' }] },
+      buildWrite('create', 'expenses', 1),
+    ];
+
+    test('every write wins if one does', () => {
+      expect(findRow(applyActions(before, action), 'reminders', parentId).status).toBe('done');
+    });
+
+    test('nothing changes if every write loses', () => {
+      const after = applyActions(before, [buildWrite('delete', 'expenses', 5)], action);
+      expect(findRow(after, 'reminders', parentId).status).toBe('pending');
+    });
+  });
+
   test('an update cannot change a field that the server owns', () => {
     const before = buildLedger({ user: { id } });
     const write = buildWrite('update', 'users', 1, { currency: 'JPY', monthStartDay: 25 });

@@ -1,4 +1,5 @@
 /** The write rules. The server and the phone's overlay of its queue both run this code. */
+import { advanceInstant } from '../calendar/instant';
 import { OTHER_CATEGORY_ID } from '../records/defaultCategories';
 import { getFieldValue, isLiveRow, isTombstone } from '../records/rows';
 import { type Row, type StoredRow, TABLE_METADATA } from '../records/schema';
@@ -9,11 +10,11 @@ import { RecordOverlay } from './RecordOverlay';
 import type { AppliedWrite } from './rules/appliedWrite';
 import { updateGoalStatuses } from './rules/goalStatus';
 import { assertMileageOrder } from './rules/mileageOrder';
-import { endReminderSeries } from './rules/reminderSeries';
+import { reconcileReminderSeries } from './rules/reminderSeries';
 import type { Action, RecordReader, RecordSet, Write } from './write';
 
 /** Rules that span several rows. Each runs once, after the last write of an action. */
-const ACTION_RULES = [assertMileageOrder, updateGoalStatuses, endReminderSeries];
+const ACTION_RULES = [assertMileageOrder, updateGoalStatuses, reconcileReminderSeries];
 
 function meetsExpectation(records: RecordReader, { table, row, expect }: Write): boolean {
   if (!expect) return true;
@@ -37,7 +38,8 @@ function assertAllowed({ op, table, row }: Write, stored: StoredRow | undefined)
   }
 }
 
-function winsConflict({ op, table, row }: Write, stored: StoredRow): boolean {
+function winsConflict({ op, table, row }: Write, stored: StoredRow | undefined): boolean {
+  if (!stored) return true;
   const isNewer = row.updatedAt > stored.updatedAt;
   if (isTombstone(stored)) return op === 'create' && isNewer;
   switch (op) {
@@ -49,6 +51,20 @@ function winsConflict({ op, table, row }: Write, stored: StoredRow): boolean {
     case 'delete':
       return row.updatedAt >= stored.updatedAt;
   }
+}
+
+/** The writes of an action with an expectation depend on each other, so if one wins, all do. */
+function winsAsWhole(records: RecordReader, action: Action): boolean {
+  return (
+    action.some((write) => write.expect) &&
+    action.some((write) => winsConflict(write, records.getRow(write.table, write.row.id)))
+  );
+}
+
+function stampAfterStored(records: RecordReader, write: Write): Write {
+  const { table, row } = write;
+  const updatedAt = advanceInstant(row.updatedAt, records.getRow(table, row.id)?.updatedAt);
+  return { ...write, row: { ...row, updatedAt } } as Write;
 }
 
 function keepServerFields(table: TableName, row: Row, previous: Row): Row {
@@ -63,7 +79,7 @@ function applyWrite(records: RecordSet, write: Write): AppliedWrite | null {
   const { table } = write;
   const stored = records.getRow(table, write.row.id);
   assertAllowed(write, stored);
-  if (stored && !winsConflict(write, stored)) return null;
+  if (!winsConflict(write, stored)) return null;
 
   const previous = isLiveRow(stored) ? stored : undefined;
   if (write.op === 'delete') {
@@ -83,7 +99,11 @@ function applyWrite(records: RecordSet, write: Write): AppliedWrite | null {
 export function applyAction(records: RecordSet, action: Action): void {
   if (!action.every((write) => meetsExpectation(records, write))) return;
   const transaction = new RecordOverlay(records);
-  const appliedWrites = action.flatMap((write) => applyWrite(transaction, write) ?? []);
+  const isWinner = winsAsWhole(records, action);
+  const appliedWrites = action.flatMap(
+    (write) =>
+      applyWrite(transaction, isWinner ? stampAfterStored(transaction, write) : write) ?? [],
+  );
   for (const applyRule of ACTION_RULES) applyRule(transaction, appliedWrites);
   transaction.commitTo(records);
 }
