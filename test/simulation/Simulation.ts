@@ -50,6 +50,7 @@ export class Simulation {
   constructor(
     seed,
     private readonly server,
+    private readonly userActions,
     private readonly countEvent,
   ) {
     this.random = new SeededRandom(seed);
@@ -144,7 +145,7 @@ export class Simulation {
     const previousEntry = phone.entries.at(-1);
     try {
       await phone.account.writer.commit('Action', (ledger) =>
-        drawChanges(this.random, ledger, now),
+        drawChanges(this.userActions, this.random, ledger, now),
       );
     } catch (error) {
       if (error.message !== 'The disk is full') throw error;

@@ -7,6 +7,8 @@ import { isDerivedId } from '@waypurse/domain/records/ids';
 import { TABLE_METADATA } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES } from '@waypurse/domain/records/tableNames';
 
+import { assertReminderInvariants } from './reminderInvariants';
+
 function serializeLedger(ledger) {
   return TABLE_NAMES.flatMap((table) =>
     listRows(ledger, table).map((row) => JSON.stringify(row)),
@@ -76,6 +78,7 @@ export function assertInvariants(simulation) {
   const serverLedger = simulation.serverLedgers.at(-1);
   assertNothingDeletedReturned(simulation);
   assertNewestExpenseWriteWon(simulation, serverLedger);
+  assertReminderInvariants(simulation);
   assertLinksResolve(serverLedger);
   assertPhonesEqualServer(simulation, serverLedger);
 }

@@ -3,6 +3,7 @@ import { addToTotal } from '@waypurse/domain/collections/maps';
 import { createDirectTransport } from './directTransport';
 import { assertInvariants } from './invariants';
 import { Simulation } from './Simulation';
+import { SPENDING_ACTIONS } from './userActions';
 
 const START_TIME = Date.parse('2027-01-08T12:00:00Z');
 
@@ -10,7 +11,11 @@ const START_TIME = Date.parse('2027-01-08T12:00:00Z');
  * Runs one history for each seed and returns how often each event happened. `alterWrite` changes
  * each write on its way to the server, to take a write rule out of play.
  */
-export async function runHistories(startServer, seeds, alterWrite = (write) => write) {
+export async function runHistories(
+  startServer,
+  seeds,
+  { userActions = SPENDING_ACTIONS, alterWrite = (write) => write } = {},
+) {
   // Small pages, so that other phones write between the pages of one pull.
   const server = await startServer({
     clock: { now: () => START_TIME },
@@ -27,7 +32,7 @@ export async function runHistories(startServer, seeds, alterWrite = (write) => w
   try {
     for (const seed of seeds) {
       server.clock.setTime(START_TIME);
-      const simulation = new Simulation(seed, { send, clock: server.clock }, (event) =>
+      const simulation = new Simulation(seed, { send, clock: server.clock }, userActions, (event) =>
         addToTotal(eventCounts, event, 1),
       );
       try {

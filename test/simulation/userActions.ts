@@ -34,7 +34,8 @@ function deleteAnyRow(context, table) {
   return row ? [deleteRow(table, row.id)] : [];
 }
 
-const ACTIONS = {
+/** Each entry is a weight and a function that builds the action's changes. */
+export const SPENDING_ACTIONS = {
   addExpense: [6, (context) => addRow(context, 'expenses', drawExpenseValues(context))],
   editExpense: [
     6,
@@ -59,7 +60,7 @@ const ACTIONS = {
 };
 
 /** One action that a user could take on a phone that shows `ledger`. */
-export function drawChanges(random, ledger, now) {
-  const weighted = Object.values(ACTIONS).flatMap(([weight, build]) => Array(weight).fill(build));
+export function drawChanges(actions, random, ledger, now) {
+  const weighted = Object.values(actions).flatMap(([weight, build]) => Array(weight).fill(build));
   return random.drawItem(weighted)({ random, ledger, now });
 }
