@@ -1,5 +1,5 @@
 /** What the expense editor needs to save a vehicle's cost and its odometer reading together. */
-import { findRow, type Ledger } from '../ledger/ledger';
+import { findRow, getUser, type Ledger } from '../ledger/ledger';
 import type { Expense } from '../records/schema';
 import { type Change, deleteRow, upsertRow } from '../writes/changes';
 import { getCostType, isServiceCost, listCosts } from './costs';
@@ -19,12 +19,11 @@ export interface VehicleExtraValues extends Pick<Expense, 'fuelUnit' | 'fuelFill
 
 export type CostFormValues = CostDraft & VehicleExtraValues;
 
-/** The unit of the vehicle's last fill. */
+/** The unit of the vehicle's last fill, or else the one in which the user's pumps sell. */
 export function getDefaultFuelUnit(ledger: Ledger, vehicleId: string | null): FuelUnit {
-  const vehicle = findRow(ledger, 'vehicles', vehicleId);
-  if (!vehicle) return 'litre';
-  const lastUnit = listCosts(ledger, vehicle.id).find((cost) => cost.fuelUnit)?.fuelUnit;
-  return lastUnit ?? (vehicle.economyUnit === 'us_mpg' ? 'us_gallon' : 'litre');
+  const costs = vehicleId === null ? [] : listCosts(ledger, vehicleId);
+  const lastUnit = costs.find((cost) => cost.fuelUnit !== null)?.fuelUnit;
+  return lastUnit ?? (getUser(ledger).currency === 'USD' ? 'us_gallon' : 'litre');
 }
 
 export function getVehicleExtraValues(ledger: Ledger, cost: CostDraft): VehicleExtraValues {

@@ -14,9 +14,13 @@ import { findRows, getUser, type Ledger, type ShardedTable } from '../ledger/led
 import type { Expense } from '../records/schema';
 
 export type CostType = NonNullable<Expense['vehicleCostType']>;
+export type CostGroup = CostType | 'service_history';
+export type CostPeriod = 'month' | 'year' | 'lifetime';
 
-export const COST_PERIODS = ['month', 'year', 'lifetime'] as const;
-export type CostPeriod = (typeof COST_PERIODS)[number];
+export interface CostFilter {
+  period: CostPeriod;
+  group?: CostGroup;
+}
 
 export interface CostTypeTotal {
   type: CostType;
@@ -46,7 +50,7 @@ export function isServiceCost(cost: Pick<Expense, 'vehicleCostType'>): boolean {
 }
 
 /** The month follows the user's month start day. The year is the calendar year. */
-export function getCostPeriodRange(ledger: Ledger, period: CostPeriod, today: Day): DayRange {
+function getCostPeriodRange(ledger: Ledger, period: CostPeriod, today: Day): DayRange {
   const { monthStartDay } = getUser(ledger);
   switch (period) {
     case 'month':
@@ -58,8 +62,21 @@ export function getCostPeriodRange(ledger: Ledger, period: CostPeriod, today: Da
   }
 }
 
-export function filterCostsByRange(costs: readonly Expense[], range: DayRange): Expense[] {
-  return costs.filter((cost) => isInRange(cost.date, range));
+function isInGroup(cost: Expense, group: CostGroup): boolean {
+  return group === 'service_history' ? isServiceCost(cost) : getCostType(cost) === group;
+}
+
+/** Newest first. */
+export function filterCosts(
+  ledger: Ledger,
+  vehicleId: string,
+  { period, group }: CostFilter,
+  today: Day,
+): Expense[] {
+  const range = getCostPeriodRange(ledger, period, today);
+  return listCosts(ledger, vehicleId).filter(
+    (cost) => isInRange(cost.date, range) && (!group || isInGroup(cost, group)),
+  );
 }
 
 /** Largest first. */

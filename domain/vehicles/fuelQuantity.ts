@@ -1,13 +1,23 @@
 import { convertToMinor, readDecimalDigits } from '../money/parse';
+import type { Expense } from '../records/schema';
 import { formatInteger } from '../text/text';
 
 const QUANTITY_DECIMALS = 3;
 const MAX_QUANTITY = 10_000;
 export const MILLI_PER_UNIT = 10 ** QUANTITY_DECIMALS;
 
+const UNIT_SYMBOLS = { litre: 'L', uk_gallon: 'UK gal', us_gallon: 'US gal', kwh: 'kWh' };
+
 /** `38250` → `38.25`. */
 export function formatFuelQuantity(quantityMilli: number | null): string {
   return quantityMilli === null ? '' : String(quantityMilli / MILLI_PER_UNIT);
+}
+
+/** `38.25 L`, `12 L, partial`, or null for a cost without a quantity. */
+export function describeFuel({ fuelQuantityMilli, fuelUnit, fuelFill }: Expense): string | null {
+  if (fuelQuantityMilli === null || fuelUnit === null) return null;
+  const quantity = `${formatFuelQuantity(fuelQuantityMilli)} ${UNIT_SYMBOLS[fuelUnit]}`;
+  return fuelFill === 'partial' ? `${quantity}, partial` : quantity;
 }
 
 /**

@@ -25,6 +25,13 @@ export function listReadings(ledger: Ledger, vehicleId: string): readonly Mileag
   return groupReadingsByVehicle(listRows(ledger, 'mileage-logs')).get(vehicleId) ?? [];
 }
 
+/** The highest of `logs` minus the lowest, given them in the order of `listReadings`. */
+export function getDistance(logs: readonly MileageLog[]): number {
+  const highest = logs.at(0);
+  const lowest = logs.at(-1);
+  return highest && lowest ? highest.reading - lowest.reading : 0;
+}
+
 /** The reading that was saved with a cost. It has the cost's id, so either finds the other. */
 export function findCostReading(
   ledger: Ledger,

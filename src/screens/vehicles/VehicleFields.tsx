@@ -13,8 +13,8 @@ import { useFormContext } from '@/components/forms/FormContext';
 import { useLedger, useRow } from '@/data/ledger';
 
 import { COST_TYPE_OPTIONS } from './costTypes';
-import { FuelFields } from './fields/FuelFields';
 import { OdometerField } from './OdometerField';
+import { FuelFields } from './parts/FuelFields';
 
 export const VEHICLE_FIELD_NAMES = [
   'vehicleId',

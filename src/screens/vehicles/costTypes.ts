@@ -1,11 +1,8 @@
-import type { CategoryColor } from '@waypurse/domain/records/tables/categories';
-import { VEHICLE_COST_TYPES } from '@waypurse/domain/records/tables/expenses';
 import type { CostType } from '@waypurse/domain/vehicles/costs';
 
-import type { Option } from '@/components/controls/option';
-import type { IconName } from '@/components/Icon';
+import { type Appearance, listAppearanceOptions } from '@/components/appearance';
 
-export const COST_TYPES: Record<CostType, { label: string; icon: IconName; hue: CategoryColor }> = {
+export const COST_TYPES: Record<CostType, Appearance> = {
   fuel: { label: 'Fuel', icon: 'gas-station', hue: 'orange' },
   parking: { label: 'Parking', icon: 'parking', hue: 'blue' },
   service: { label: 'Service', icon: 'car-wrench', hue: 'teal' },
@@ -16,7 +13,4 @@ export const COST_TYPES: Record<CostType, { label: string; icon: IconName; hue: 
   other: { label: 'Other', icon: 'dots-horizontal', hue: 'slate' },
 };
 
-export const COST_TYPE_OPTIONS: Option<CostType>[] = VEHICLE_COST_TYPES.map((value) => ({
-  value,
-  ...COST_TYPES[value],
-}));
+export const COST_TYPE_OPTIONS = listAppearanceOptions(COST_TYPES);

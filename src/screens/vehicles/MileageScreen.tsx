@@ -1,0 +1,62 @@
+import { formatDay } from '@waypurse/domain/calendar/format';
+import { formatDistance, getDistance, listReadings } from '@waypurse/domain/vehicles/readings';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '@/components/controls/IconButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { HeadlineTile } from '@/components/layout/HeadlineTile';
+import { PanelList } from '@/components/layout/PanelList';
+import { useLedger } from '@/data/ledger';
+import type { ScreenProps } from '@/navigation/params';
+import { useRouteRow } from '@/navigation/useRouteRow';
+
+import { addReading } from './parts/editors';
+import { MissingVehicle } from './parts/MissingVehicle';
+import { ReadingRow } from './parts/ReadingRow';
+
+const PAGE_SIZE = 100;
+
+export function MileageScreen({ params }: ScreenProps<'VehicleMileage'>): ReactNode {
+  const vehicle = useRouteRow('vehicles', params.id);
+  const readings = listReadings(useLedger(), params.id);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  if (!vehicle) return <MissingVehicle />;
+
+  const unit = vehicle.odometerUnit;
+  const latest = readings.at(0);
+  const first = readings.at(-1);
+  const logMileage = (): void => addReading(vehicle.id);
+
+  return (
+    <PanelList
+      title="Mileage"
+      subtitle={vehicle.name}
+      actions={<IconButton icon="plus" label="Log mileage" onPress={logMileage} />}
+      panel={
+        <HeadlineTile
+          label="Latest reading"
+          value={latest ? formatDistance(latest.reading, unit) : '—'}
+          caption={
+            first && `${formatDistance(getDistance(readings), unit)} since ${formatDay(first.date)}`
+          }
+        />
+      }
+      items={readings
+        .slice(0, rowCount)
+        .map((log, index) => ({ log, previous: readings[index + 1] }))}
+      getKey={({ log }) => log.id}
+      renderItem={(item) => <ReadingRow {...item} unit={unit} />}
+      onEndReached={() => {
+        if (rowCount < readings.length) setRowCount(rowCount + PAGE_SIZE);
+      }}
+      empty={
+        <EmptyState
+          icon="counter"
+          title="No readings yet"
+          message="Readings show how far you drive, and tell you when a service is due."
+          action={{ label: 'Log the first reading', onPress: logMileage }}
+        />
+      }
+    />
+  );
+}
