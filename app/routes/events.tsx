@@ -1,3 +1,6 @@
+import { EventScreen } from '@/screens/events/EventScreen';
+import { EventsScreen } from '@/screens/events/EventsScreen';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
@@ -7,4 +10,7 @@ declare module '@/navigation/params' {
   }
 }
 
-export const eventRoutes: StackRoute[] = [];
+export const eventRoutes: StackRoute[] = [
+  { name: 'Events', path: 'events', getScreen: () => EventsScreen },
+  { name: 'Event', path: 'events/:id', getScreen: () => EventScreen },
+];

@@ -1,3 +1,6 @@
+import { GoalScreen } from '@/screens/goals/GoalScreen';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
@@ -7,4 +10,7 @@ declare module '@/navigation/params' {
   }
 }
 
-export const goalRoutes: StackRoute[] = [];
+export const goalRoutes: StackRoute[] = [
+  { name: 'Goals', path: 'goals', getScreen: () => GoalsScreen },
+  { name: 'Goal', path: 'goals/:id', getScreen: () => GoalScreen },
+];

@@ -1,3 +1,10 @@
+import { addEvents } from './events';
+import { addGoals } from './goals';
 import type { SampleBuilder } from './SampleBuilder';
+import { addTimelineEntries } from './timeline';
 
-export function addLifeEvents(_sample: SampleBuilder): void {}
+export function addLifeEvents(sample: SampleBuilder): void {
+  addEvents(sample);
+  addGoals(sample);
+  addTimelineEntries(sample);
+}

@@ -38,7 +38,7 @@ export interface GoalTotals {
   paceMinor: number;
 }
 
-function divideRoundingUp(dividend: number, divisor: number): number {
+export function divideRoundingUp(dividend: number, divisor: number): number {
   const remainder = dividend % divisor;
   return (dividend - remainder) / divisor + (remainder > 0 ? 1 : 0);
 }

@@ -1,0 +1,33 @@
+import { sumEventProgress } from '@waypurse/domain/events/progress';
+import type { EventPhase } from '@waypurse/domain/events/schedule';
+import { formatMoney } from '@waypurse/domain/money/format';
+import type { LifeEvent } from '@waypurse/domain/records/schema';
+import { formatCount } from '@waypurse/domain/text/text';
+import type { ReactNode } from 'react';
+
+import { HeadlineTile } from '@/components/layout/HeadlineTile';
+import { StatRow, StatTile } from '@/components/layout/StatTile';
+import { useLedger, useUser } from '@/data/ledger';
+
+interface EventTotalsProps {
+  phase: EventPhase;
+  events: readonly LifeEvent[];
+}
+
+export function EventTotals({ phase, events }: EventTotalsProps): ReactNode {
+  const user = useUser();
+  const { spentMinor, budgetMinor, committedMinor } = sumEventProgress(useLedger(), events);
+  return (
+    <>
+      <HeadlineTile
+        label={`Spent on ${phase} events`}
+        value={formatMoney(spentMinor, user)}
+        caption={`${formatCount(events.length, 'event')}, kept out of everyday budgets`}
+      />
+      <StatRow>
+        <StatTile label="Budgeted" value={formatMoney(budgetMinor, user)} />
+        <StatTile label="Committed" value={formatMoney(committedMinor, user)} />
+      </StatRow>
+    </>
+  );
+}

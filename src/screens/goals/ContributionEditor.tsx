@@ -1,0 +1,77 @@
+import { assertContributionAllowed, signContribution } from '@waypurse/domain/goals/contributions';
+import { formatMoney } from '@waypurse/domain/money/format';
+import { deleteRow } from '@waypurse/domain/writes/changes';
+import { type ReactNode, useState } from 'react';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { RecentDayField } from '@/components/fields/RecentDayField';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { type EditorProps, useRecordEditor } from '@/components/forms/useRecordEditor';
+import { joinFacts } from '@/components/joinFacts';
+import { Keypad } from '@/components/keypad/Keypad';
+import { KeypadAmountField } from '@/components/keypad/KeypadAmountField';
+import { useToday } from '@/data/clock';
+import { useRow, useUser } from '@/data/ledger';
+
+const DIRECTION_OPTIONS = [
+  { value: false, label: 'Contribution' },
+  { value: true, label: 'Withdrawal' },
+];
+
+interface ContributionEditorProps extends EditorProps<'contributions'> {
+  startsAsWithdrawal?: boolean;
+}
+
+/** `initial` is a whole contribution, or the `goalId` of a new one. */
+export function ContributionEditor(props: ContributionEditorProps): ReactNode {
+  const { initial, startsAsWithdrawal } = props;
+  const user = useUser();
+  const today = useToday();
+  const goal = useRow('savings-goals', initial?.goalId);
+  // Mirrors the form's value, because `noun` is needed before the form exists.
+  const [isWithdrawal, setIsWithdrawal] = useState(
+    startsAsWithdrawal ?? (initial?.amountMinor ?? 0) < 0,
+  );
+
+  const { sheetProps } = useRecordEditor('contributions', props, {
+    noun: isWithdrawal ? 'withdrawal' : 'contribution',
+    getName: ({ amountMinor }) =>
+      joinFacts(goal?.name, amountMinor !== null && formatMoney(amountMinor, user)),
+    defaults: { date: today },
+    getExtraValues: ({ amountMinor }) => ({
+      isWithdrawal,
+      amountMinor: amountMinor && Math.abs(amountMinor),
+    }),
+    toRow: ({ amountMinor }) => ({
+      amountMinor: amountMinor && signContribution(amountMinor, isWithdrawal),
+    }),
+    buildChanges(save, values, ledger) {
+      const amountMinor = signContribution(values.amountMinor ?? 0, isWithdrawal);
+      if (goal) assertContributionAllowed(ledger, { id: save.id, goalId: goal.id, amountMinor });
+      return [save];
+    },
+    buildDeletion(ledger, id) {
+      if (goal) assertContributionAllowed(ledger, { id, goalId: goal.id, amountMinor: 0 });
+      return [deleteRow('contributions', id)];
+    },
+  });
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      subtitle={goal?.name}
+      keypad={<Keypad name="amountMinor" unit={user} />}
+    >
+      <ChoiceField
+        name="isWithdrawal"
+        label="Kind"
+        isLabelHidden
+        variant="segments"
+        options={DIRECTION_OPTIONS}
+        onChange={setIsWithdrawal}
+      />
+      <KeypadAmountField name="amountMinor" label="Amount" unit={user} />
+      <RecentDayField name="date" label="Date" isLabelHidden />
+    </FormSheet>
+  );
+}

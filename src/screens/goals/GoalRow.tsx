@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { GoalProgress } from '@waypurse/domain/goals/progress';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { Money } from '@/components/Money';
+import { CardRow } from '@/components/rows/CardRow';
+import { PendingIcon } from '@/components/sync/PendingIcon';
+import { useToday } from '@/data/clock';
+
+import { GOAL_APPEARANCES } from './goalTypes';
+import { getGoalBadge } from './parts/getGoalBadge';
+import { GoalBar } from './parts/GoalBar';
+
+export function GoalRow({ progress }: { progress: GoalProgress }): ReactNode {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const { id, name, type } = progress.goal;
+  const { icon, hue } = GOAL_APPEARANCES[type];
+  return (
+    <CardRow
+      title={name}
+      subtitle={getGoalBadge(progress, today).label}
+      leading={<IconTile icon={icon} hue={hue} />}
+      marker={<PendingIcon table="savings-goals" id={id} />}
+      trailing={<Money amountMinor={progress.savedMinor} />}
+      onPress={() => navigate('Goal', { id })}
+    >
+      <GoalBar progress={progress} />
+    </CardRow>
+  );
+}
