@@ -21,7 +21,8 @@ function getNextOccurrence(time: string): Instant {
 export abstract class MemoryNotifier implements Notifier {
   readonly scheduled = new Map<string, MemoryNotification & { dailyTime?: string }>();
   readonly delivered = createStore<readonly MemoryNotification[]>(() => []);
-  private readonly tapListeners = new Set<(tap: NotificationTap) => void>();
+  private tapListener: ((tap: NotificationTap) => void) | null = null;
+  private unreportedTap: NotificationTap | null = null;
 
   abstract hasPermission(): Promise<boolean>;
   abstract requestPermission(): Promise<boolean>;
@@ -54,8 +55,12 @@ export abstract class MemoryNotifier implements Notifier {
   }
 
   subscribeToTaps(listener: (tap: NotificationTap) => void): () => void {
-    this.tapListeners.add(listener);
-    return () => void this.tapListeners.delete(listener);
+    this.tapListener = listener;
+    if (this.unreportedTap) listener(this.unreportedTap);
+    this.unreportedTap = null;
+    return () => {
+ this.tapListener = null;
+ };
   }
 
   /** Delivers each notification whose `dueAt` the clock has passed. */
@@ -72,7 +77,8 @@ export abstract class MemoryNotifier implements Notifier {
 
   tapNotification(notification: MemoryNotification): void {
     this.dismissNotification(notification);
-    for (const listener of this.tapListeners) listener({ reminderId: notification.reminderId });
+    if (this.tapListener) this.tapListener(notification);
+    else this.unreportedTap = notification;
   }
 
   dismissNotification({ id }: MemoryNotification): void {

@@ -21,7 +21,9 @@ export function SessionGate(): ReactNode {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (state.status === 'signedIn') return <SignedInApp account={state.account} />;
+  if (state.status === 'signedIn') {
+ return <SignedInApp account={state.account} isPasswordVerified={state.origin !== 'restored'} />;
+}
   if (state.status === 'signedOut') return <SignedOutApp />;
   return (
     <ErrorState

@@ -1,30 +1,42 @@
 import type { ReactNode } from 'react';
 
-import { ToastHost } from '@/components/feedback/ToastHost';
+import { LockProvider } from '@/auth/LockProvider';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AccountProvider } from '@/data/AccountProvider';
 import { LedgerProvider } from '@/data/LedgerProvider';
+import { NotificationRunner } from '@/notifications/NotificationRunner';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
-import { RejectionToasts } from '@/screens/not-saved/RejectionToasts';
+import { LockGate } from '@/screens/lock/LockGate';
 import type { Account } from '@/sync/account';
 
 import { SIGNED_IN_LINKING } from '../navigation/linking';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { SignedInNavigator } from '../navigation/navigators';
 import { SheetHistoryGate } from './SheetHistoryGate';
+import { UnlockedServices } from './UnlockedServices';
 
-export function SignedInApp({ account }: { account: Account }): ReactNode {
+interface SignedInAppProps {
+  account: Account;
+  /** False for a session that was restored at launch, which starts locked. */
+  isPasswordVerified: boolean;
+}
+
+export function SignedInApp({ account, isPasswordVerified }: SignedInAppProps): ReactNode {
   return (
-    <AccountProvider account={account}>
-      <LedgerProvider fallback={<FirstSyncScreen />}>
-        <NavigationRoot linking={SIGNED_IN_LINKING}>
-          <OverlayHost Gate={SheetHistoryGate}>
-            <SignedInNavigator />
-          </OverlayHost>
-          <ToastHost />
-          <RejectionToasts />
-        </NavigationRoot>
-      </LedgerProvider>
-    </AccountProvider>
+    <LockProvider userId={account.userId} isPasswordVerified={isPasswordVerified}>
+      <LockGate>
+        <AccountProvider account={account}>
+          <LedgerProvider fallback={<FirstSyncScreen />}>
+            <NavigationRoot linking={SIGNED_IN_LINKING}>
+              <OverlayHost Gate={SheetHistoryGate}>
+                <SignedInNavigator />
+              </OverlayHost>
+              <UnlockedServices />
+            </NavigationRoot>
+            <NotificationRunner />
+          </LedgerProvider>
+        </AccountProvider>
+      </LockGate>
+    </LockProvider>
   );
 }

@@ -6,6 +6,7 @@ import type { Device } from '@/device/device';
 import { useDevice } from '@/device/DeviceContext';
 
 import { Session, type SessionState } from './Session';
+import { wipeDeviceData } from './wipeDeviceData';
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -14,6 +15,7 @@ function createSession(device: Device): Session {
     device,
     send: createHttpTransport(device.apiUrl),
     getTime: () => Date.now(),
+    wipeDeviceData: (userId) => wipeDeviceData(device, userId),
   });
 }
 

@@ -35,6 +35,9 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   /** Removes every notification, scheduled or delivered. */
   clearAll(): Promise<void>;
-  /** Also reports the tap that launched the app, once. Returns a function that unsubscribes. */
+  /**
+   * First reports the last tap that no listener received, such as one that launched the app.
+   * Returns a function that unsubscribes.
+   */
   subscribeToTaps(listener: (tap: NotificationTap) => void): () => void;
 }

@@ -35,6 +35,7 @@ test('the mailed code sets a new password and signs in', async ({
   await page.getByRole('textbox', { name: 'Code' }).fill(extractResetCode(findMail().text));
   await page.getByRole('textbox', { name: 'New password' }).fill('a new long password');
   await phone.pressButton('Set password');
+  await phone.pressButton('Not now');
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

@@ -13,6 +13,7 @@ test('an account made on one phone signs in on another', async ({
   await phone.fillField('Email', credentials.email);
   await phone.fillField('Password', credentials.password);
   await phone.pressButton('Sign up');
+  await phone.pressButton('Not now');
   await expect(page.getByText('Add your first expense')).toBeVisible();
 
   await secondPhone.signIn(new TestAccount(server.url, credentials));

@@ -21,6 +21,7 @@ test('acceptance check 1: a new account’s Home shows the empty state and no he
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await phone.pressButton('Sign up');
+  await phone.pressButton('Not now');
 
   await expect(page.getByRole('button', { name: 'Add your first expense' })).toBeVisible();
   await expect(page.getByLabel('Health score')).toContainText('—');

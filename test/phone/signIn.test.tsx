@@ -12,6 +12,7 @@ test('signing up opens an empty Home', async () => {
   await phone.fillField('Email', credentials.email);
   await phone.fillField('Password', credentials.password);
   await phone.pressButton('Sign up');
+  await phone.pressButton('Not now');
 
   expect(await screen.findByText('Add your first expense')).toBeOnTheScreen();
 });

@@ -6,13 +6,21 @@ import type { TestAccount } from '../../support/TestAccount';
 export class BrowserPhone {
   constructor(readonly page: Page) {}
 
-  /** Opens the app, signs in through its screen, and waits for Home. */
-  async signIn({ credentials }: TestAccount) {
+  /** Opens the app, signs in through its screen, declines any lock offer, and waits for Home. */
+  async signIn(account: TestAccount) {
+    const declineButton = this.page.getByRole('button', { name: 'Not now' });
+    const homeTab = this.page.getByRole('tab', { name: 'Home' });
     await this.page.goto('/');
+    await this.submitCredentials(account);
+    await expect(declineButton.or(homeTab).first()).toBeVisible();
+    if (await homeTab.isHidden()) await declineButton.click();
+    await expect(homeTab).toBeVisible();
+  }
+
+  async submitCredentials({ credentials }: TestAccount) {
     await this.fillField('Email', credentials.email);
     await this.fillField('Password', credentials.password);
     await this.pressButton('Sign in');
-    await expect(this.page.getByRole('tab', { name: 'Home' })).toBeVisible();
   }
 
   async fillField(label: string, text: string) {

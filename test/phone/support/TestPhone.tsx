@@ -27,13 +27,19 @@ export class TestPhone {
     this.app = null;
   }
 
-  /** Opens the app, signs in through its screen, and waits for Home. */
-  async signIn({ credentials }: TestAccount) {
+  /** Opens the app, signs in through its screen, declines any lock offer, and waits for Home. */
+  async signIn(account: TestAccount) {
     this.launchApp();
+    await this.submitCredentials(account);
+    await screen.findByRole(/^(button|tab)$/, { name: /^(Not now|Home)$/ });
+    if (screen.queryByRole('button', { name: 'Not now' })) await this.pressButton('Not now');
+    await screen.findByRole('tab', { name: 'Home' });
+  }
+
+  async submitCredentials({ credentials }: TestAccount) {
     await this.fillField('Email', credentials.email);
     await this.fillField('Password', credentials.password);
     await this.pressButton('Sign in');
-    await screen.findByRole('tab', { name: 'Home' });
   }
 
   async fillField(label: string, text: string) {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BrandMark } from '@/components/BrandMark';
 import { Button, type ButtonAction } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { type Form, FormContext } from '@/components/forms/FormContext';
@@ -9,9 +8,10 @@ import { FormScrollView } from '@/components/forms/FormScrollView';
 import { Arch } from '@/components/layout/Arch';
 import { ScreenBody } from '@/components/layout/ScreenBody';
 import { ScreenFrame, useBottomPadding } from '@/components/layout/ScreenFrame';
-import { Inline, Stack } from '@/components/layout/Stack';
+import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useIsKeyboardVisible } from '@/components/useIsKeyboardVisible';
+import { Wordmark } from '@/components/Wordmark';
 import { createThemedStyles } from '@/themes/ThemeContext';
 import { spacing } from '@/themes/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
@@ -43,12 +43,7 @@ export function AuthLayout({
       <ScreenFrame>
         <FormScrollView alwaysBounceVertical={false}>
           <View style={styles.panel}>
-            <Inline gap="sm">
-              <BrandMark size="sm" />
-              <Text variant="title" color="brandText">
-                Waypurse
-              </Text>
-            </Inline>
+            <Wordmark />
             <Stack gap="sm">
               <Text
                 role="heading"

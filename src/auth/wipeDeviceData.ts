@@ -1,0 +1,11 @@
+import type { Device } from '@/device/device';
+import { getScheduler } from '@/notifications/NotificationScheduler';
+
+import { removeLock } from './storedLock';
+
+/** Removes what the user has on this phone outside the key-value storage. */
+export async function wipeDeviceData(device: Device, userId: string): Promise<void> {
+  await getScheduler(device.notifier).clearNotifications();
+  // Last, so that a session whose wipe is interrupted still starts locked.
+  await removeLock(device.secrets, userId);
+}

@@ -1,0 +1,33 @@
+import { formatDayRange } from '@waypurse/domain/calendar/format';
+import { getMonthOfDay, getMonthRange } from '@waypurse/domain/calendar/month';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/feedback/Banner';
+import { IntegerField } from '@/components/fields/IntegerField';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { useForm } from '@/components/forms/useForm';
+import { useToday } from '@/data/clock';
+import { useUser } from '@/data/ledger';
+import { useUserActions } from '@/data/user';
+
+const MAX_MONTH_START_DAY = 28;
+
+export function MonthStartSheet(): ReactNode {
+  const today = useToday();
+  const user = useUser();
+  const { updateUser } = useUserActions();
+  const form = useForm({
+    initialValues: { monthStartDay: user.monthStartDay },
+    onSubmit: (values) => updateUser('Month start day', values),
+  });
+  const { monthStartDay } = form.values;
+  const isValid = monthStartDay >= 1 && monthStartDay <= MAX_MONTH_START_DAY;
+  const range = isValid && getMonthRange(getMonthOfDay(today, monthStartDay), monthStartDay);
+
+  return (
+    <FormSheet title="Month start day" subtitle="Budgets and monthly totals follow it, past months too." form={form}>
+      <IntegerField name="monthStartDay" label="Day of the month" hint={`From 1 to ${MAX_MONTH_START_DAY}, such as your payday`} selectTextOnFocus />
+      {range && <Banner icon="calendar-range" message={`This month runs from ${formatDayRange(range, today)}.`} />}
+    </FormSheet>
+  );
+}
