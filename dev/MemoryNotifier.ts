@@ -59,8 +59,8 @@ export abstract class MemoryNotifier implements Notifier {
     if (this.unreportedTap) listener(this.unreportedTap);
     this.unreportedTap = null;
     return () => {
- this.tapListener = null;
- };
+      this.tapListener = null;
+    };
   }
 
   /** Delivers each notification whose `dueAt` the clock has passed. */

@@ -19,9 +19,12 @@ async function createChannels(): Promise<void> {
   });
 }
 
-/** iOS delivers under provisional authorization, for which `granted` is false. */
-function isGranted({ granted, ios }: Notifications.NotificationPermissionsStatus): boolean {
-  return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+/** Not `granted`: Android can set it while notifications are disabled, and iOS omits provisional. */
+function isGranted({ status, ios }: Notifications.NotificationPermissionsStatus): boolean {
+  return (
+    status === Notifications.PermissionStatus.GRANTED ||
+    ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL
+  );
 }
 
 function subscribeToTaps(listener: (tap: NotificationTap) => void): () => void {

@@ -22,8 +22,8 @@ export function SessionGate(): ReactNode {
 
   if (!isReady) return null;
   if (state.status === 'signedIn') {
- return <SignedInApp account={state.account} isPasswordVerified={state.origin !== 'restored'} />;
-}
+    return <SignedInApp account={state.account} isPasswordVerified={state.origin !== 'restored'} />;
+  }
   if (state.status === 'signedOut') return <SignedOutApp />;
   return (
     <ErrorState

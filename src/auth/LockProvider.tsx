@@ -15,11 +15,20 @@ interface LockProviderProps {
   children: ReactNode;
 }
 
-export function LockProvider({ userId, isPasswordVerified, children }: LockProviderProps): ReactElement {
+export function LockProvider({
+  userId,
+  isPasswordVerified,
+  children,
+}: LockProviderProps): ReactElement {
   const device = useDevice();
   const session = useSession();
   const [lock] = useState(
-    () => new AppLock({ device, userId, requirePassword: () => session.suspendSession('passwordRequired') }),
+    () =>
+      new AppLock({
+        device,
+        userId,
+        requirePassword: () => session.suspendSession('passwordRequired'),
+      }),
   );
 
   useEffect(() => {

@@ -8,7 +8,9 @@ export function Wordmark(): ReactNode {
   return (
     <Inline gap="sm">
       <BrandMark size="sm" />
-      <Text variant="title" color="brandText">Waypurse</Text>
+      <Text variant="title" color="brandText">
+        Waypurse
+      </Text>
     </Inline>
   );
 }

@@ -21,7 +21,9 @@ export function NotificationRunner(): ReactNode {
   useEffect(() => {
     if (status === 'loading') return;
     const update =
-      status === 'on' ? scheduler.updateSchedule(reminders, briefingTime) : scheduler.updateSchedule([], null);
+      status === 'on'
+        ? scheduler.updateSchedule(reminders, briefingTime)
+        : scheduler.updateSchedule([], null);
     // `now` changes each minute, which repeats a failed update.
     update.catch(() => {});
   }, [scheduler, status, reminders, briefingTime, now]);

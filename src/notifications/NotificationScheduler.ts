@@ -32,7 +32,8 @@ export class NotificationScheduler {
     return this.mutex.runExclusive(async () => {
       const now = toInstant(Date.now());
       const requests: NotificationRequest[] = planNotifications(reminders, now);
-      if (briefingTime !== null) requests.push({ id: BRIEFING_NOTIFICATION.id, time: briefingTime });
+      if (briefingTime !== null)
+        requests.push({ id: BRIEFING_NOTIFICATION.id, time: briefingTime });
       const requestIds = new Set(requests.map((request) => request.id));
       const scheduled = await this.loadScheduled();
 
@@ -67,8 +68,12 @@ export class NotificationScheduler {
   }
 
   private sendRequest(request: NotificationRequest): Promise<void> {
-    return 'time' in request ? this.notifier.scheduleDaily(request.time) : this.notifier.schedule(request);
+    return 'time' in request
+      ? this.notifier.scheduleDaily(request.time)
+      : this.notifier.schedule(request);
   }
 }
 
-export const getScheduler = memoizeByIdentity((notifier: Notifier) => new NotificationScheduler(notifier));
+export const getScheduler = memoizeByIdentity(
+  (notifier: Notifier) => new NotificationScheduler(notifier),
+);

@@ -41,10 +41,15 @@ const listNotifications = memoizeByIdentity((reminder: Reminder): ReminderNotifi
 });
 
 /** The soonest notifications after `now`, as many as the system can hold. */
-export function planNotifications(reminders: readonly Reminder[], now: Instant): ReminderNotification[] {
+export function planNotifications(
+  reminders: readonly Reminder[],
+  now: Instant,
+): ReminderNotification[] {
   return reminders
     .flatMap(listNotifications)
     .filter((notification) => notification.dueAt > now)
-    .sort((left, right) => compareStrings(left.dueAt, right.dueAt) || compareStrings(left.id, right.id))
+    .sort(
+      (left, right) => compareStrings(left.dueAt, right.dueAt) || compareStrings(left.id, right.id),
+    )
     .slice(0, MAX_NOTIFICATION_COUNT);
 }

@@ -22,8 +22,10 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     props: content,
     visibilityTime: needsAttention ? LONG_DURATION_MS : BRIEF_DURATION_MS,
+    // Only a mounted ToastHost calls this, so nothing is spoken while the app is locked.
+    onShow: () =>
+      AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`),
   });
-  AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`);
 }
 
 export function hideToast(): void {

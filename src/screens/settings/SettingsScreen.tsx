@@ -28,7 +28,12 @@ export function SettingsScreen(): ReactNode {
         <>
           <ProfileCard />
           <Section title="Appearance" variant="label">
-            <SegmentedControl label="Appearance" options={APPEARANCE_OPTIONS} value={appearance} onChange={setAppearance} />
+            <SegmentedControl
+              label="Appearance"
+              options={APPEARANCE_OPTIONS}
+              value={appearance}
+              onChange={setAppearance}
+            />
           </Section>
         </>
       }

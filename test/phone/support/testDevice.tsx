@@ -24,7 +24,8 @@ export function createTestDevice(apiUrl: string) {
     getLocaleCurrency: () => 'GBP',
     DayPicker: TextPicker,
     TimePicker: TextPicker,
-    loadChartEngine: async () => {},
+    // Jest has no GPU, so canvases never mount.
+    loadChartEngine: () => new Promise<void>(() => {}),
   } satisfies Device;
 }
 

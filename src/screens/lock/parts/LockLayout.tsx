@@ -40,10 +40,17 @@ export function LockLayout({ icon, title, message, children }: LockLayoutProps):
         <Arch />
         <Stack gap="xxl" style={styles.body}>
           <Stack gap="sm">
-            <Text role="heading" variant="screenTitle" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Text
+              role="heading"
+              variant="screenTitle"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
-            <Text color="secondaryText" align="center">{message}</Text>
+            <Text color="secondaryText" align="center">
+              {message}
+            </Text>
           </Stack>
           <Stack gap="sm">{children}</Stack>
         </Stack>
@@ -54,7 +61,12 @@ export function LockLayout({ icon, title, message, children }: LockLayoutProps):
 
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
-  panel: { flexGrow: 1, padding: spacing.gutter, paddingTop: spacing.xl, backgroundColor: colors.panel },
+  panel: {
+    flexGrow: 1,
+    padding: spacing.gutter,
+    paddingTop: spacing.xl,
+    backgroundColor: colors.panel,
+  },
   ring: {
     padding: spacing.xl,
     borderWidth: borderWidth.container,

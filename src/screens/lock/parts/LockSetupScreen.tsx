@@ -17,8 +17,17 @@ export function LockSetupScreen(): ReactNode {
       message="Waypurse can ask for your face or fingerprint when it opens, and after a minute away."
     >
       {failure !== null && <Banner tone="negative" message={failure} />}
-      <Button label="Turn on biometric unlock" isDisabled={isPrompting} onPress={() => setLockEnabled(true)} />
-      <Button variant="secondary" label="Not now" isDisabled={isPrompting} onPress={() => setLockEnabled(false)} />
+      <Button
+        label="Turn on biometric unlock"
+        isDisabled={isPrompting}
+        onPress={() => setLockEnabled(true)}
+      />
+      <Button
+        variant="secondary"
+        label="Not now"
+        isDisabled={isPrompting}
+        onPress={() => setLockEnabled(false)}
+      />
     </LockLayout>
   );
 }

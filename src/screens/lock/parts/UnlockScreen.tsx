@@ -26,9 +26,17 @@ export function UnlockScreen(): ReactNode {
       message="Use your face or fingerprint. Your password works too, when you’re online."
     >
       {failureCount > 0 && (
-        <Banner tone="negative" message={`${remainingAttempts} left before you need your password.`} />
+        <Banner
+          tone="negative"
+          message={`${remainingAttempts} left before you need your password.`}
+        />
       )}
-      <Button icon="fingerprint" label="Unlock" isDisabled={isPrompting} onPress={() => lock.requestUnlock()} />
+      <Button
+        icon="fingerprint"
+        label="Unlock"
+        isDisabled={isPrompting}
+        onPress={() => lock.requestUnlock()}
+      />
       <Button
         variant="secondary"
         label="Use password"

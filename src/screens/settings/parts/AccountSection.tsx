@@ -13,8 +13,18 @@ export function AccountSection(): ReactNode {
   return (
     <Section title="Account" variant="label">
       <RowGroup>
-        <SettingsRow icon="logout" title="Sign out" value={isSyncing ? 'Syncing…' : undefined} onPress={isSyncing ? undefined : signOut} />
-        <SettingsRow icon="trash-can" tone="negative" title="Delete account" onPress={() => openSheet(DeleteAccountSheet, {})} />
+        <SettingsRow
+          icon="logout"
+          title="Sign out"
+          value={isSyncing ? 'Syncing…' : undefined}
+          onPress={isSyncing ? undefined : signOut}
+        />
+        <SettingsRow
+          icon="trash-can"
+          tone="negative"
+          title="Delete account"
+          onPress={() => openSheet(DeleteAccountSheet, {})}
+        />
       </RowGroup>
     </Section>
   );

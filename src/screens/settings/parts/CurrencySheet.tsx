@@ -22,13 +22,18 @@ export function CurrencySheet(): ReactNode {
   const previousCurrency = useUser().currency;
   const { changeCurrency } = useUserActions();
   const undoChange = (): Promise<boolean> =>
-    reportOutcome(changeCurrency(previousCurrency), { title: `Currency is ${previousCurrency} again` });
+    reportOutcome(changeCurrency(previousCurrency), {
+      title: `Currency is ${previousCurrency} again`,
+    });
 
   const form = useForm({
     initialValues: { currency: previousCurrency },
     async onSubmit({ currency }) {
       await changeCurrency(currency);
-      showToast({ title: `Currency is now ${currency}`, action: { label: 'Undo', onPress: undoChange } });
+      showToast({
+        title: `Currency is now ${currency}`,
+        action: { label: 'Undo', onPress: undoChange },
+      });
     },
   });
   const example = form.isDirty

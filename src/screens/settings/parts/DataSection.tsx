@@ -10,8 +10,16 @@ export function DataSection(): ReactNode {
   return (
     <Section title="Your data" variant="label">
       <RowGroup>
-        <SettingsRow icon="file-import" title="Import a statement" onPress={() => navigation.navigate('Import')} />
-        <SettingsRow icon="archive-arrow-down" title="Export and backup" onPress={() => navigation.navigate('Backup')} />
+        <SettingsRow
+          icon="file-import"
+          title="Import a statement"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <SettingsRow
+          icon="archive-arrow-down"
+          title="Export and backup"
+          onPress={() => navigation.navigate('Backup')}
+        />
       </RowGroup>
     </Section>
   );

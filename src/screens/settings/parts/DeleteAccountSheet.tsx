@@ -27,7 +27,12 @@ export function DeleteAccountSheet(): ReactNode {
         footer={
           <>
             {form.failure !== null && <Banner tone="negative" message={form.failure} />}
-            <Button variant="confirmDestructive" label="Delete everything" isBusy={form.isSubmitting} onPress={form.submit} />
+            <Button
+              variant="confirmDestructive"
+              label="Delete everything"
+              isBusy={form.isSubmitting}
+              onPress={form.submit}
+            />
           </>
         }
       >
@@ -37,7 +42,13 @@ export function DeleteAccountSheet(): ReactNode {
           message="Every record and file is erased, from the server and from your phones. To keep a copy, use Export and backup first."
         />
         {/* The return key only hides the keyboard, so that deleting takes a deliberate press. */}
-        <PasswordField name="password" label="Password" autoComplete="current-password" enterKeyHint="done" onSubmitEditing={() => Keyboard.dismiss()} />
+        <PasswordField
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          enterKeyHint="done"
+          onSubmitEditing={() => Keyboard.dismiss()}
+        />
       </Sheet>
     </FormContext>
   );

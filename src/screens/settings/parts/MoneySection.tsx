@@ -17,9 +17,24 @@ export function MoneySection(): ReactNode {
   return (
     <Section title="Money" variant="label">
       <RowGroup>
-        <SettingsRow icon="cash-multiple" title="Currency" value={currency} onPress={() => openSheet(CurrencySheet, {})} />
-        <SettingsRow icon="calendar-start" title="Month start day" value={String(monthStartDay)} onPress={() => openSheet(MonthStartSheet, {})} />
-        <SettingsRow icon="tag-multiple" title="Categories" value={String(categories.length)} onPress={() => navigation.navigate('Categories')} />
+        <SettingsRow
+          icon="cash-multiple"
+          title="Currency"
+          value={currency}
+          onPress={() => openSheet(CurrencySheet, {})}
+        />
+        <SettingsRow
+          icon="calendar-start"
+          title="Month start day"
+          value={String(monthStartDay)}
+          onPress={() => openSheet(MonthStartSheet, {})}
+        />
+        <SettingsRow
+          icon="tag-multiple"
+          title="Categories"
+          value={String(categories.length)}
+          onPress={() => navigation.navigate('Categories')}
+        />
       </RowGroup>
     </Section>
   );

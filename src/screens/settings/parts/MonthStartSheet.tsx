@@ -25,9 +25,23 @@ export function MonthStartSheet(): ReactNode {
   const range = isValid && getMonthRange(getMonthOfDay(today, monthStartDay), monthStartDay);
 
   return (
-    <FormSheet title="Month start day" subtitle="Budgets and monthly totals follow it, past months too." form={form}>
-      <IntegerField name="monthStartDay" label="Day of the month" hint={`From 1 to ${MAX_MONTH_START_DAY}, such as your payday`} selectTextOnFocus />
-      {range && <Banner icon="calendar-range" message={`This month runs from ${formatDayRange(range, today)}.`} />}
+    <FormSheet
+      title="Month start day"
+      subtitle="Budgets and monthly totals follow it, past months too."
+      form={form}
+    >
+      <IntegerField
+        name="monthStartDay"
+        label="Day of the month"
+        hint={`From 1 to ${MAX_MONTH_START_DAY}, such as your payday`}
+        selectTextOnFocus
+      />
+      {range && (
+        <Banner
+          icon="calendar-range"
+          message={`This month runs from ${formatDayRange(range, today)}.`}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -15,7 +15,13 @@ export function NameSheet(): ReactNode {
   });
   return (
     <FormSheet title="Your name" form={form}>
-      <TextField name="displayName" label="Name" hint="Your daily briefing greets you by it" autoComplete="given-name" autoCapitalize="words" />
+      <TextField
+        name="displayName"
+        label="Name"
+        hint="Your daily briefing greets you by it"
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
     </FormSheet>
   );
 }

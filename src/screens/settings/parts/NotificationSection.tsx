@@ -35,7 +35,12 @@ export function NotificationSection(): ReactNode {
           value={status === 'on' || status === 'denied'}
           onChange={(isOn) => reportOutcome(isOn ? enableNotifications() : disableNotifications())}
         />
-        <SettingsRow icon="weather-sunset-up" title="Daily briefing" value={briefingTime} onPress={openTimeSheet} />
+        <SettingsRow
+          icon="weather-sunset-up"
+          title="Daily briefing"
+          value={briefingTime}
+          onPress={openTimeSheet}
+        />
       </RowGroup>
       {status === 'denied' && <NotificationBanner />}
     </Section>

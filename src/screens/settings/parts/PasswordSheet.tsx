@@ -1,4 +1,8 @@
-import { currentPasswordSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '@waypurse/domain/api/credentials';
+import {
+  currentPasswordSchema,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+} from '@waypurse/domain/api/credentials';
 import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { object } from 'yup';
@@ -9,7 +13,10 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { useUserActions } from '@/data/user';
 
-const passwordChangeSchema = object({ password: currentPasswordSchema, newPassword: newPasswordSchema });
+const passwordChangeSchema = object({
+  password: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
 
 export function PasswordSheet(): ReactNode {
   const { changePassword } = useUserActions();
@@ -23,7 +30,11 @@ export function PasswordSheet(): ReactNode {
     },
   });
   return (
-    <FormSheet title="Change password" subtitle="Your other phones will need to sign in again." form={form}>
+    <FormSheet
+      title="Change password"
+      subtitle="Your other phones will need to sign in again."
+      form={form}
+    >
       <PasswordField
         name="password"
         label="Current password"
@@ -32,7 +43,13 @@ export function PasswordSheet(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => newPasswordRef.current?.focus()}
       />
-      <PasswordField ref={newPasswordRef} name="newPassword" label="New password" autoComplete="new-password" hint={`At least ${MIN_PASSWORD_LENGTH} characters`} />
+      <PasswordField
+        ref={newPasswordRef}
+        name="newPassword"
+        label="New password"
+        autoComplete="new-password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+      />
     </FormSheet>
   );
 }

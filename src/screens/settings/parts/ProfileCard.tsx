@@ -11,7 +11,12 @@ export function ProfileCard(): ReactNode {
   const { displayName, email } = useUser();
   return (
     <Card isPadded={false}>
-      <SettingsRow icon="account" title={displayName ?? 'Add your name'} subtitle={email} onPress={() => openSheet(NameSheet, {})} />
+      <SettingsRow
+        icon="account"
+        title={displayName ?? 'Add your name'}
+        subtitle={email}
+        onPress={() => openSheet(NameSheet, {})}
+      />
     </Card>
   );
 }

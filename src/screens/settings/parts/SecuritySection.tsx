@@ -18,8 +18,19 @@ export function SecuritySection(): ReactNode {
     <Section title="Security" variant="label">
       {failure !== null && <Banner tone="negative" message={failure} />}
       <RowGroup>
-        <SwitchRow icon="fingerprint" title="Biometric unlock" subtitle="Locks after a minute away" value={isEnabled} isDisabled={isPrompting} onChange={setLockEnabled} />
-        <SettingsRow icon="key-variant" title="Change password" onPress={() => openSheet(PasswordSheet, {})} />
+        <SwitchRow
+          icon="fingerprint"
+          title="Biometric unlock"
+          subtitle="Locks after a minute away"
+          value={isEnabled}
+          isDisabled={isPrompting}
+          onChange={setLockEnabled}
+        />
+        <SettingsRow
+          icon="key-variant"
+          title="Change password"
+          onPress={() => openSheet(PasswordSheet, {})}
+        />
       </RowGroup>
     </Section>
   );

@@ -1,0 +1,24 @@
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
+
+import { setSwitcherProtection } from './switcherProtection';
+
+const nativeModule = requireNativeModule('ExpoScreenCapture');
+const [enableMethod, disableMethod] = Platform.select({
+  ios: ['enableAppSwitcherProtection', 'disableAppSwitcherProtection'],
+  android: ['preventScreenCapture', 'allowScreenCapture'],
+});
+
+beforeEach(() => {
+  nativeModule[enableMethod] = jest.fn();
+  nativeModule[disableMethod] = jest.fn();
+});
+
+test.each([
+  [true, enableMethod],
+  [false, disableMethod],
+])('an isEnabled of %p calls the native %s', (isEnabled, method) => {
+  setSwitcherProtection(isEnabled);
+
+  expect(nativeModule[method]).toHaveBeenCalledTimes(1);
+});
