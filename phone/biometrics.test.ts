@@ -1,9 +1,8 @@
-import { requireNativeModule } from 'expo';
-
+import { getNativeModule } from '../test/phone/support/nativeModules';
 import { biometrics } from './biometrics';
 
 // Only the native module is mocked, so the library's own JavaScript runs.
-const nativeModule = requireNativeModule('ExpoLocalAuthentication');
+const nativeModule = getNativeModule('ExpoLocalAuthentication');
 
 beforeEach(() => {
   nativeModule.authenticateAsync = jest.fn(async () => ({ success: true }));

@@ -1,14 +1,14 @@
-import { requireNativeModule } from 'expo';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
+import { getNativeModule } from '../test/phone/support/nativeModules';
 import { createNotifier } from './notifier';
 
 // Only the native modules are mocked, so the library's own JavaScript runs.
-const permissions = requireNativeModule('ExpoNotificationPermissionsModule');
-const scheduler = requireNativeModule('ExpoNotificationScheduler');
-const presenter = requireNativeModule('ExpoNotificationPresenter');
-const channels = requireNativeModule('ExpoNotificationChannelManager');
-const emitter = requireNativeModule('ExpoNotificationsEmitter');
+const permissions = getNativeModule('ExpoNotificationPermissionsModule');
+const scheduler = getNativeModule('ExpoNotificationScheduler');
+const presenter = getNativeModule('ExpoNotificationPresenter');
+const channels = getNativeModule('ExpoNotificationChannelManager');
+const emitter = getNativeModule('ExpoNotificationsEmitter');
 
 const notifier = createNotifier();
 
@@ -108,7 +108,7 @@ test.each([
   const listener = jest.fn();
   const unsubscribe = notifier.subscribeToTaps(listener);
 
-  DeviceEventEmitter.emit('onDidReceiveNotificationResponse', buildResponse(data));
+  emitter.emit('onDidReceiveNotificationResponse', buildResponse(data));
   unsubscribe();
 
   expect(listener.mock.calls).toEqual([[{ reminderId }]]);

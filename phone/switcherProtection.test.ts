@@ -1,9 +1,9 @@
-import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
+import { getNativeModule } from '../test/phone/support/nativeModules';
 import { setSwitcherProtection } from './switcherProtection';
 
-const nativeModule = requireNativeModule('ExpoScreenCapture');
+const nativeModule = getNativeModule('ExpoScreenCapture');
 const [enableMethod, disableMethod] = Platform.select({
   ios: ['enableAppSwitcherProtection', 'disableAppSwitcherProtection'],
   android: ['preventScreenCapture', 'allowScreenCapture'],

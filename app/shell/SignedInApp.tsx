@@ -6,7 +6,9 @@ import { AccountProvider } from '@/data/AccountProvider';
 import { LedgerProvider } from '@/data/LedgerProvider';
 import { NotificationRunner } from '@/notifications/NotificationRunner';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
+import { UploadRunner } from '@/screens/documents/UploadRunner';
 import { LockGate } from '@/screens/lock/LockGate';
+import { AutoPayRunner } from '@/screens/reminders/AutoPayRunner';
 import type { Account } from '@/sync/account';
 
 import { SIGNED_IN_LINKING } from '../navigation/linking';
@@ -34,7 +36,9 @@ export function SignedInApp({ account, isPasswordVerified }: SignedInAppProps): 
               <UnlockedServices />
             </NavigationRoot>
             <NotificationRunner />
+            <AutoPayRunner />
           </LedgerProvider>
+          <UploadRunner />
         </AccountProvider>
       </LockGate>
     </LockProvider>

@@ -17,7 +17,10 @@ test.beforeEach(async ({ page, phone, account }) => {
   await expect(page.getByText('Corner Shop')).toBeVisible();
 });
 
-test('acceptance check 10: two minutes in the background bring up the unlock prompt', async ({ page, phone }) => {
+test('acceptance check 10: two minutes in the background bring up the unlock prompt', async ({
+  page,
+  phone,
+}) => {
   await leaveForTwoMinutes(phone);
 
   await expect(page.getByRole('region', { name: 'Unlock Waypurse' })).toBeVisible();
@@ -26,7 +29,10 @@ test('acceptance check 10: two minutes in the background bring up the unlock pro
   await expect(page.getByText('Corner Shop')).toBeVisible();
 });
 
-test('a half-filled form survives the lock, and takes no typing meanwhile', async ({ page, phone }) => {
+test('a half-filled form survives the lock, and takes no typing meanwhile', async ({
+  page,
+  phone,
+}) => {
   const merchantField = page.getByRole('textbox', { name: 'Merchant' });
   await phone.pressButton('Add expense');
   await merchantField.fill('Bakery');
@@ -65,7 +71,12 @@ test('three failures across a restart require the password', async ({ page, phon
   await expect(page.getByText('Corner Shop')).toBeVisible();
 });
 
-test('declining the lock on another phone leaves this one locked', async ({ page, phone, secondPhone, account }) => {
+test('declining the lock on another phone leaves this one locked', async ({
+  page,
+  phone,
+  secondPhone,
+  account,
+}) => {
   await secondPhone.signIn(account);
 
   await phone.restartApp();

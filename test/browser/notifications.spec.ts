@@ -2,7 +2,11 @@ import { expect, test } from './support/fixtures';
 
 const HOUR_MS = 3_600_000;
 
-test('acceptance check 12: with permission denied, a new reminder is listed under the banner', async ({ page, phone, account }) => {
+test('acceptance check 12: with permission denied, a new reminder is listed under the banner', async ({
+  page,
+  phone,
+  account,
+}) => {
   await phone.signIn(account);
   await phone.pressButton('Reminders');
 
@@ -15,8 +19,15 @@ test('acceptance check 12: with permission denied, a new reminder is listed unde
   await expect(page.getByRole('button', { name: /^Council tax/ })).toBeVisible();
 });
 
-test('a reminder notifies at dueAt without its amount, and a tap opens it', async ({ page, phone, account }) => {
-  const notification = page.getByRole('button', { name: 'Water This bill is due today.', exact: true });
+test('a reminder notifies at dueAt without its amount, and a tap opens it', async ({
+  page,
+  phone,
+  account,
+}) => {
+  const notification = page.getByRole('button', {
+    name: 'Water This bill is due today.',
+    exact: true,
+  });
   const dueAt = new Date(Date.now() + HOUR_MS).toISOString();
   await account.seedRows('reminders', [{ title: 'Water', dueAt, expectedAmountMinor: 4200 }]);
   await page.clock.install();

@@ -9,7 +9,10 @@ async function openSetting(phone: BrowserPhone, account: TestAccount, name: RegE
 }
 
 async function selectCurrency({ page }: BrowserPhone, code: string) {
-  await page.getByRole('dialog').getByRole('button', { name: /^Currency/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Currency/ })
+    .click();
   await page.getByPlaceholder('Search').fill(code);
   await page.getByRole('radio', { name: code }).click();
 }
@@ -38,7 +41,11 @@ test('a currency change can be undone', async ({ page, phone, account }) => {
   await expect(page.getByRole('button', { name: /^Bakery.*£42\.50$/ })).toBeVisible();
 });
 
-test('¥860 queued on an offline phone arrives as £860.00', async ({ phone, secondPhone, server }) => {
+test('¥860 queued on an offline phone arrives as £860.00', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const account = await TestAccount.signUp(server.url, 'JPY');
   await secondPhone.signIn(account);
   await secondPhone.goOffline();
@@ -57,7 +64,11 @@ test('¥860 queued on an offline phone arrives as £860.00', async ({ phone, sec
   expect(await account.fetchRows('expenses')).toMatchObject([{ amountMinor: 86_000 }]);
 });
 
-test('changing the currency offline says that it needs a connection', async ({ page, phone, account }) => {
+test('changing the currency offline says that it needs a connection', async ({
+  page,
+  phone,
+  account,
+}) => {
   await openSetting(phone, account, /^Currency/);
   await phone.goOffline();
 
@@ -89,7 +100,11 @@ test('Home greets the user by the name in Settings', async ({ page, phone, accou
   await expect(page.getByRole('heading', { name: /Maya/ })).toBeVisible();
 });
 
-test('changing the password needs the current one, and keeps what was typed', async ({ page, phone, account }) => {
+test('changing the password needs the current one, and keeps what was typed', async ({
+  page,
+  phone,
+  account,
+}) => {
   const newPassword = 'a new long password';
   await openSetting(phone, account, /^Change password/);
   await phone.fillField('Current password', 'not the password');

@@ -1,6 +1,10 @@
 import { expect, test } from './support/fixtures';
 
-test('the welcome card leads to a first expense and budget, then disappears', async ({ page, phone, account }) => {
+test('the welcome card leads to a first expense and budget, then disappears', async ({
+  page,
+  phone,
+  account,
+}) => {
   await phone.signIn(account);
 
   await phone.pressButton('Add your first expense');

@@ -1,5 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+} from 'react-native';
 
 import { showToast } from '@/components/feedback/toast';
 import type { BiometricResult } from '@/device/biometrics';

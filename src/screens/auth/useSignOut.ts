@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useSession } from '@/auth/SessionProvider';
 import { confirm } from '@/components/overlays/confirm';
+import { useUploads } from '@/data/files';
 import { useFlushQueue } from '@/data/sync';
 
 function confirmSignOut(unsyncedCount: number): Promise<boolean> {
@@ -27,11 +28,12 @@ function confirmSignOut(unsyncedCount: number): Promise<boolean> {
 export function useSignOut(): { signOut(): Promise<void>; isSyncing: boolean } {
   const session = useSession();
   const flushQueue = useFlushQueue();
+  const uploads = useUploads();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function signOut(): Promise<void> {
     setIsSyncing(true);
-    const unsyncedCount = await flushQueue();
+    const unsyncedCount = (await flushQueue()) + uploads.length;
     setIsSyncing(false);
     if (await confirmSignOut(unsyncedCount)) await session.signOut();
   }
