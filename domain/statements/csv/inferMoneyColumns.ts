@@ -1,0 +1,60 @@
+import { getValue, readAmount } from '../cells/amounts';
+import type { ColumnIndexes } from '../table';
+import type { ColumnProfile } from './profileColumns';
+
+interface NumberColumn {
+  index: number;
+  /** An empty cell is 0. */
+  values: number[];
+}
+
+function toNumberColumn({ index, cells }: ColumnProfile): NumberColumn {
+  return { index, values: cells.map(readAmount).map((cell) => (cell ? getValue(cell) : 0)) };
+}
+
+function sumMagnitudes({ values }: NumberColumn): number {
+  return values.reduce((total, value) => total + Math.abs(value), 0);
+}
+
+/** Whether `balance` moves by `amount` between most rows, listed in either date order. */
+function isBalanceOf(balance: NumberColumn, amount: NumberColumn): boolean {
+  const matches = balance.values.slice(1).filter((value, index) => {
+    const change = Math.abs(value - (balance.values[index] ?? 0));
+    return amount.values.slice(index, index + 2).some((entry) => Math.abs(entry) === change);
+  });
+  return matches.length * 2 >= balance.values.length;
+}
+
+/** An amount is usually the first, the smaller and the only signed column. Two of those suffice. */
+function isLikelyAmount(column: NumberColumn, other: NumberColumn): boolean {
+  const isSigned = ({ values }: NumberColumn): boolean => values.some((value) => value < 0);
+  const hints = [
+    column.index < other.index,
+    sumMagnitudes(column) < sumMagnitudes(other),
+    isSigned(column) && !isSigned(other),
+  ];
+  return hints.filter(Boolean).length >= 2;
+}
+
+/** Finds the money among unnamed number columns. Returns no role if that would be a guess. */
+export function inferMoneyColumns(profiles: readonly ColumnProfile[]): ColumnIndexes {
+  // Cheque and account numbers have no sign or decimals.
+  const formatted = profiles.filter(({ cells }) => cells.some((cell) => /[-.,(]/.test(cell)));
+  const columns = (formatted.length > 0 ? formatted : profiles).map(toNumberColumn);
+  if (columns.length <= 1) return { amount: columns[0]?.index };
+
+  const pairs = columns.flatMap((left) =>
+    columns.filter((right) => right !== left).map((right) => [left, right] as const),
+  );
+  const sides = pairs.find(([left, right]) =>
+    left.values.every((value, index) => value === 0 || right.values[index] === 0),
+  );
+  if (sides) {
+    const balance = columns.find((column) => !sides.includes(column));
+    return { debit: sides[0].index, credit: sides[1].index, balance: balance?.index };
+  }
+  const pair =
+    pairs.find(([amount, balance]) => isBalanceOf(balance, amount)) ??
+    pairs.find(([amount, balance]) => columns.length === 2 && isLikelyAmount(amount, balance));
+  return { amount: pair?.[0].index, balance: pair?.[1].index };
+}

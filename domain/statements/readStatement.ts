@@ -1,0 +1,126 @@
+import type { Day } from '../calendar/day';
+import { findDateOrder } from './conventions/dateOrder';
+import { findDecimalMark } from './conventions/decimalMark';
+import type { Finding } from './conventions/finding';
+import { findSigns } from './conventions/signs';
+import { findNamedRole } from './csv/headerNames';
+import { createCurrencyReader } from './currencies';
+import { type Movement, readMovements } from './movements';
+import { readEntries } from './readEntries';
+import { readRowText } from './rowText';
+import type { Conventions, Layout, Question, Statement, StatementRow } from './statement';
+import { forEachInSteps, type Steps } from './steps';
+import { type ColumnIndexes, findRole, getCell, type Table } from './table';
+
+function applyCorrections(detected: ColumnIndexes, roles: Layout['roles'] = {}): ColumnIndexes {
+  const columns = { ...detected };
+  for (const [key, role] of Object.entries(roles)) {
+    const previousRole = findRole(columns, Number(key));
+    if (previousRole) columns[previousRole] = undefined;
+    if (role) columns[role] = Number(key);
+  }
+  return columns;
+}
+
+/** The role without which no row can be read, if no column has it. */
+export function findMissingRole({ date, amount, debit, credit }: ColumnIndexes): 'date' | 'amount' | null {
+  if (date === undefined) return 'date';
+  return (amount ?? debit ?? credit) === undefined ? 'amount' : null;
+}
+
+function hasKnownSides({ header }: Table, { debit, credit }: ColumnIndexes, { roles }: Layout): boolean {
+  return [debit, credit].some(
+    (index) => index !== undefined && Boolean(roles?.[index] ?? findNamedRole(header[index] ?? '')),
+  );
+}
+
+/** Returns a function for the fee that a row's amount does not already allow for. */
+function createFeeReader(
+  movements: readonly Movement[],
+  amountName: string,
+): (movement: Movement, isMoneyIn: boolean) => number {
+  // A fee whose sign differs from the usual one was refunded.
+  const usualSign = movements.reduce((vote, { fee }) => vote + Math.sign(fee), 0) < 0 ? -1 : 1;
+  const isNet = /^net\b/i.test(amountName);
+  const isAfterFees = /after fees/i.test(amountName);
+  return ({ fee, value, balanceChange }, isMoneyIn) => {
+    const isInBalance = value !== 0 && Math.abs(balanceChange) === Math.abs(value);
+    return isNet || isInBalance || (isAfterFees && isMoneyIn) ? 0 : fee * usualSign;
+  };
+}
+
+/**
+ * Interprets a table as transactions.
+ * @param layout The user's choices for this file, which override what is inferred from it.
+ * @param remembered Earlier answers, which apply only where the file leaves a question open.
+ * @throws StatementError if the file contradicts itself.
+ */
+export function* readStatement(
+  table: Table,
+  layout: Layout = {},
+  remembered: Conventions = {},
+): Steps<Statement> {
+  const columns = applyCorrections(table.columns, layout.roles);
+  const { entries, skipped } = yield* readEntries(table, columns);
+  const questions: Question[] = [];
+
+  function resolveConvention<Topic extends keyof Conventions>(
+    topic: Topic,
+    finding: Finding<Conventions[Topic]>,
+    validValues?: readonly Conventions[Topic][],
+  ): Conventions[Topic] {
+    if (finding.value === undefined) return undefined;
+    const isOpen = finding.examples.length > 0;
+    const answers: Conventions[Topic][] = [layout[topic], isOpen ? remembered[topic] : undefined];
+    const answer = answers.find((value) => value && (validValues?.includes(value) ?? true));
+    if (isOpen && !answer) {
+      const examples = finding.examples.map(({ entry, cell }) => ({
+        party: readRowText(entry, columns, false).party,
+        cell,
+      }));
+      questions.push({ topic, examples });
+    }
+    return answer ?? finding.value;
+  }
+
+  const dates = yield* findDateOrder(entries, columns.date);
+  const dateOrder = resolveConvention('dateOrder', dates, dates.validOrders);
+  const decimalMark = resolveConvention('decimalMark', yield* findDecimalMark(entries));
+  const movements = yield* readMovements(entries, {
+    decimalMark,
+    directionIndex: columns.direction,
+    areSidesKnown: hasKnownSides(table, columns, layout),
+  });
+  const signs = yield* findSigns(movements, table.format);
+  const signConvention = resolveConvention('signConvention', signs);
+
+  const readFee = createFeeReader(movements, table.header[columns.amount ?? -1] ?? '');
+  const readCurrencies = createCurrencyReader(table, columns);
+  const rows: StatementRow[] = [];
+  let currencyCandidates: readonly string[] = [];
+  yield* forEachInSteps(movements, (movement) => {
+    const { entry } = movement;
+    const { record } = entry;
+    const direction = signs.getDirection(movement, signConvention);
+    if (!direction) return skipped.push({ record, reason: 'badDirection' });
+    const amount = direction * Math.abs(movement.value) - readFee(movement, direction > 0);
+    if (amount === 0) return skipped.push({ record, reason: 'zero' });
+
+    const currencies = readCurrencies(entry);
+    if (currencies.length === 0 && getCell(record, columns.currency) !== '') {
+      return skipped.push({ record, reason: 'badCurrency' });
+    }
+    if (currencies.length > 1) currencyCandidates = currencies;
+    return rows.push({
+      record,
+      date: entry.dates[dateOrder ?? 'YMD'] as Day,
+      amount,
+      currency: currencies.length === 1 ? (currencies[0] ?? null) : null,
+      text: readRowText(entry, columns, amount > 0),
+    });
+  });
+
+  const conventions = { dateOrder, decimalMark, signConvention };
+  const dateOrders = dates.validOrders;
+  return { table, columns, rows, skipped, questions, conventions, dateOrders, currencyCandidates };
+}

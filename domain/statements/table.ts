@@ -1,0 +1,50 @@
+/** Every file format is first read into a `Table` of text, which one reader then interprets. */
+
+export const COLUMN_ROLES = [
+  'date', 'amount', 'debit', 'credit', 'direction', 'fee', 'balance', 'currency', 'status',
+  'payee', 'payer', 'description', 'note', 'category', 'type', 'account',
+] as const; // prettier-ignore
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** The index of the column that has each role. */
+export type ColumnIndexes = Partial<Record<ColumnRole, number>>;
+
+export interface TableRecord {
+  /** Counts from 1. In a CSV file it is the row number that a spreadsheet shows. */
+  rowNumber: number;
+  cells: readonly string[];
+}
+
+export interface Table {
+  format: 'csv' | 'ofx' | 'qif';
+  /** Empty if the file has no header. */
+  header: readonly string[];
+  columnCount: number;
+  columns: ColumnIndexes;
+  /** The records above the header. */
+  titleRecords: readonly TableRecord[];
+  records: readonly TableRecord[];
+}
+
+/** A file that cannot be read. `message` is for the user, and says what to do instead. */
+export class StatementError extends Error {
+  override name = 'StatementError';
+}
+
+export function getCell({ cells }: TableRecord, index: number | undefined): string {
+  return index === undefined ? '' : (cells[index] ?? '');
+}
+
+export function findRole(columns: ColumnIndexes, index: number): ColumnRole | null {
+  return COLUMN_ROLES.find((role) => columns[role] === index) ?? null;
+}
+
+/** The table of a format whose fields are fixed. Each record has a cell for each of `roles`. */
+export function createFixedTable(
+  format: Table['format'],
+  roles: readonly ColumnRole[],
+  records: readonly TableRecord[],
+): Table {
+  const columns = Object.fromEntries(roles.map((role, index) => [role, index]));
+  return { format, header: [], columnCount: roles.length, columns, titleRecords: [], records };
+}
