@@ -1,3 +1,5 @@
+import { ImportScreen } from '@/screens/import/ImportScreen';
+
 import type { StackRoute } from '../navigation/route';
 
 declare module '@/navigation/params' {
@@ -6,4 +8,6 @@ declare module '@/navigation/params' {
   }
 }
 
-export const importRoutes: StackRoute[] = [];
+export const importRoutes: StackRoute[] = [
+  { name: 'Import', path: 'import', getScreen: () => ImportScreen },
+];

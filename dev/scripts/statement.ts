@@ -35,6 +35,12 @@ function getHundredths({ amount }: StatementRow): number {
   return divideAmount(amount, 10 ** (AMOUNT_DIGITS - 2));
 }
 
+function describeUnreadable({ skipped }: Statement): string[] {
+  return skipped.filter(isUnreadable).map(
+    ({ record, reason }) => `Row ${record.rowNumber} is left out. ${SKIP_REASON_LABELS[reason]}: ${record.cells.join(' | ')}`,
+  );
+}
+
 /** Covers the rows in `currencyFlag`, or else in the first row's currency. */
 function buildReport(statement: Statement, currencyFlag: string | undefined): object {
   const rowsByCurrency = groupBy(statement.rows, (row) => row.currency ?? currencyFlag?.toUpperCase() ?? '');
@@ -47,11 +53,7 @@ function buildReport(statement: Statement, currencyFlag: string | undefined): ob
     currency: currency || null,
     ...sumRows(rows, getHundredths),
     ambiguous,
-    unreadable: statement.skipped.filter(isUnreadable).map(({ record, reason }) => ({
-      row: record.rowNumber,
-      reason: SKIP_REASON_LABELS[reason],
-      cells: record.cells.join(' | '),
-    })),
+    unreadable: describeUnreadable(statement),
     rows: rows.map(({ date, amount, text }) => ({
       date,
       amount: amount / 10 ** AMOUNT_DIGITS,
@@ -84,6 +86,7 @@ function printStatement(): void {
   const statement = runSteps(readStatement(table, layout));
   const missingRole = findMissingRole(statement.columns);
   if (missingRole) throw new Error(`No ${missingRole} column was found. Name it in a header row.`);
+  for (const warning of describeUnreadable(statement)) console.error(warning);
   console.log(JSON.stringify(buildReport(statement, values.currency), null, 2));
 }
 

@@ -21,6 +21,7 @@ export interface MovementOptions {
   directionIndex: number | undefined;
   /** False if nothing says which of the debit and credit columns is which. */
   areSidesKnown: boolean;
+  areDatesAscending: boolean;
 }
 
 function readMovement(entry: Entry, options: MovementOptions): Movement {
@@ -63,7 +64,9 @@ export function* readMovements(entries: readonly Entry[], options: MovementOptio
     mapInSteps(movements, (movement, index) => getBalanceChange(movement, movements[index + offset]));
   const oldestFirst = yield* listChanges(-1);
   const newestFirst = yield* listChanges(1);
-  const isOldestFirst = oldestFirst.filter(Boolean).length >= newestFirst.filter(Boolean).length;
+  // Rows of equal amounts fit their balances in both orders, and then the dates decide.
+  const lead = oldestFirst.filter(Boolean).length - newestFirst.filter(Boolean).length;
+  const isOldestFirst = lead === 0 ? options.areDatesAscending : lead > 0;
   yield* forEachInSteps(movements, (movement, index) => {
     movement.balanceChange = (isOldestFirst ? oldestFirst : newestFirst)[index] ?? 0;
   });

@@ -80,6 +80,16 @@ function isOtherHeader({ cells }: TableRecord, { header }: Table): boolean {
   return scoreHeader(cells) > 0 && toWords(cells.join(' ')) !== toWords(header.join(' '));
 }
 
+/** "Total" is also a merchant, so a dated row is a total only if it equals the sum of the others. */
+function endsWithTotal(entries: readonly Entry[]): boolean {
+  const last = entries.at(-1);
+  if (entries.length < 3 || !last?.record.cells.some((cell) => TOTAL_LINE.test(toWords(cell)))) return false;
+  return (['amount', 'debit', 'credit'] as const).every((role) => {
+    const readValue = ({ money }: Entry): number => (money[role] ? getValue(money[role]) : 0);
+    return entries.slice(0, -1).reduce((sum, entry) => sum + readValue(entry), 0) === readValue(last);
+  });
+}
+
 /** Separates a table's transactions from its other records. */
 export function* readEntries(
   table: Table,
@@ -119,5 +129,7 @@ export function* readEntries(
       skipRecord(record, classifyUndated(record, columns));
     }
   });
+  const total = table.format === 'csv' && endsWithTotal(entries) && entries.pop();
+  if (total) skipRecord(total.record, 'balance');
   return { entries, skipped };
 }

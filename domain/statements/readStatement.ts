@@ -5,8 +5,9 @@ import type { Finding } from './conventions/finding';
 import { findSigns } from './conventions/signs';
 import { findNamedRole } from './csv/headerNames';
 import { createCurrencyReader } from './currencies';
-import { type Movement, readMovements } from './movements';
-import { readEntries } from './readEntries';
+import { createFeeReader } from './fees';
+import { readMovements } from './movements';
+import { type Entry, readEntries } from './readEntries';
 import { readRowText } from './rowText';
 import type { Conventions, Layout, Question, Statement, StatementRow } from './statement';
 import { forEachInSteps, type Steps } from './steps';
@@ -32,21 +33,6 @@ function hasKnownSides({ header }: Table, { debit, credit }: ColumnIndexes, { ro
   return [debit, credit].some(
     (index) => index !== undefined && Boolean(roles?.[index] ?? findNamedRole(header[index] ?? '')),
   );
-}
-
-/** Returns a function for the fee that a row's amount does not already allow for. */
-function createFeeReader(
-  movements: readonly Movement[],
-  amountName: string,
-): (movement: Movement, isMoneyIn: boolean) => number {
-  // A fee whose sign differs from the usual one was refunded.
-  const usualSign = movements.reduce((vote, { fee }) => vote + Math.sign(fee), 0) < 0 ? -1 : 1;
-  const isNet = /^net\b/i.test(amountName);
-  const isAfterFees = /after fees/i.test(amountName);
-  return ({ fee, value, balanceChange }, isMoneyIn) => {
-    const isInBalance = value !== 0 && Math.abs(balanceChange) === Math.abs(value);
-    return isNet || isInBalance || (isAfterFees && isMoneyIn) ? 0 : fee * usualSign;
-  };
 }
 
 /**
@@ -85,11 +71,14 @@ export function* readStatement(
 
   const dates = yield* findDateOrder(entries, columns.date);
   const dateOrder = resolveConvention('dateOrder', dates, dates.validOrders);
+  const getDate = ({ dates: readings }: Entry): Day => readings[dateOrder ?? 'YMD'] as Day;
+  const [firstDate = '', lastDate = ''] = [...entries.slice(0, 1), ...entries.slice(-1)].map(getDate);
   const decimalMark = resolveConvention('decimalMark', yield* findDecimalMark(entries));
   const movements = yield* readMovements(entries, {
     decimalMark,
     directionIndex: columns.direction,
     areSidesKnown: hasKnownSides(table, columns, layout),
+    areDatesAscending: firstDate <= lastDate,
   });
   const signs = yield* findSigns(movements, table.format);
   const signConvention = resolveConvention('signConvention', signs);
@@ -113,7 +102,7 @@ export function* readStatement(
     if (currencies.length > 1) currencyCandidates = currencies;
     return rows.push({
       record,
-      date: entry.dates[dateOrder ?? 'YMD'] as Day,
+      date: getDate(entry),
       amount,
       currency: currencies.length === 1 ? (currencies[0] ?? null) : null,
       text: readRowText(entry, columns, amount > 0),

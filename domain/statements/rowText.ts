@@ -6,7 +6,7 @@ import { type ColumnIndexes, getCell } from './table';
 const MAX_GENERIC_LENGTH = 24;
 /** Text that names a kind of payment or an account number, and not the other party. */
 const GENERIC_TEXT = matchWhole(`((debit|credit|card|pos|visa|purchase|payment|transaction) ?)+, [ 0-9]+,
-  uberweisung, lastschrift, kartenzahlung, gutschrift`);
+  uberweisung, lastschrift, kartenzahlung, gutschrift, paiement par carte, prelevement, zakup przy uzyciu karty`);
 
 function isSpecific(line: string): boolean {
   return line.length > MAX_GENERIC_LENGTH || /[^\0-\u024f]/.test(line) || !GENERIC_TEXT.test(toWords(line));

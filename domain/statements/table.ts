@@ -13,10 +13,13 @@ export interface TableRecord {
   /** Counts from 1. In a CSV file it is the row number that a spreadsheet shows. */
   rowNumber: number;
   cells: readonly string[];
+  /** A CSV record's cells before they were cleaned. */
+  rawCells?: readonly string[];
 }
 
 export interface Table {
-  format: 'csv' | 'ofx' | 'qif';
+  /** `export` is the CSV that Waypurse itself writes. */
+  format: 'csv' | 'ofx' | 'qif' | 'export';
   /** Empty if the file has no header. */
   header: readonly string[];
   columnCount: number;
@@ -47,4 +50,13 @@ export function createFixedTable(
 ): Table {
   const columns = Object.fromEntries(roles.map((role, index) => [role, index]));
   return { format, header: [], columnCount: roles.length, columns, titleRecords: [], records };
+}
+
+const PREVIEW_RECORD_COUNT = 50;
+const PREVIEW_CELL_COUNT = 3;
+
+/** A few distinct values from the top of a column, by which the user can recognise it. */
+export function listSampleCells({ records }: Table, index: number): string[] {
+  const cells = records.slice(0, PREVIEW_RECORD_COUNT).map((record) => getCell(record, index));
+  return [...new Set(cells.filter(Boolean))].slice(0, PREVIEW_CELL_COUNT);
 }

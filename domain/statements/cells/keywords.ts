@@ -29,14 +29,11 @@ export const BALANCE_LINE = matchWhole(`
 export const TOTAL_LINE = matchWithin(`(sub)?total[esi]?, sum, summ[ae], gesamt, totaal, suma, razem,
   balance, saldo, solde, kontostand`);
 
-export const INCOME_WORDS = matchWithin(`salary, payroll, wages, pension, dividend, transfer from,
+export const INCOME_WORDS = matchWithin(`salary, payroll, wages, pension, dividend, income,
   interest (applied|earned|paid), gehalt, lohn, salaire, nomina, stipendio, salaris, salario, lon,
   lonn, palkka, wynagrodzenie`);
 export const REFUND_WORDS = matchWithin(`refund(ed)?, return, reversal, chargeback, (ruck)?erstattung,
   retoure, remboursement, devolucion, reembolso, estorno, rimborso, terugbetaling, aterbetalning, zwrot`);
-export const REPAYMENT_WORDS = matchWithin(`payment (received )?thank( you)?, autopay payment,
-  credit (card|crd) (re|auto|e)?pay(ment)?, (payment to|card) repayment, credit card$, barclaycard,
-  american express, amex, kreditkartenabrechnung, releve carte, liquidacion tarjeta, splata karty`);
 export const PURCHASE_WORDS = matchWithin(`card payment to, purchase, sale, direct debit, contactless,
   kartenzahlung, lastschrift, achat, prlv, compra, pagamento pos, betaalautomaat, kortkop, zakup`);
 

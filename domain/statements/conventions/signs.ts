@@ -1,5 +1,5 @@
 import { type Direction, INCOME_WORDS, PURCHASE_WORDS, REFUND_WORDS } from '../cells/keywords';
-import { toWords } from '../cells/words';
+import { matchWithin, toWords } from '../cells/words';
 import type { Movement } from '../movements';
 import type { SpendingSign } from '../statement';
 import { forEachInSteps, type Steps } from '../steps';
@@ -7,6 +7,7 @@ import type { Table } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 
 const WORD_SAMPLE_COUNT = 200;
+const MONEY_IN_WORDS = [INCOME_WORDS, REFUND_WORDS, matchWithin('payment (received|thank), transfer from')];
 
 export interface SignFinding extends Finding<SpendingSign> {
   /** Returns null if the file does not say which way the row's money moved. */
@@ -64,7 +65,7 @@ function voteByWords(movements: readonly Movement[]): number {
   let vote = 0;
   for (const { entry, value } of movements.slice(0, WORD_SAMPLE_COUNT)) {
     const words = toWords(entry.record.cells.join(' '));
-    const isMoneyIn = INCOME_WORDS.test(words) || REFUND_WORDS.test(words) || /\bpayment (received|thank)/.test(words);
+    const isMoneyIn = MONEY_IN_WORDS.some((pattern) => pattern.test(words));
     if (isMoneyIn) vote += Math.sign(value);
     else if (PURCHASE_WORDS.test(words)) vote -= Math.sign(value);
   }

@@ -40,7 +40,7 @@ function assignMoneyRoles(profiles: Profiles): ColumnIndexes {
 function findCurrencyIndex(profiles: Profiles, amountIndex: number): number | undefined {
   const currencies = profiles.filter(({ content }) => content === 'currency');
   const hasForeignAmount = profiles.some(
-    ({ namedRole, index, isForeign }) => namedRole === 'amount' && index !== amountIndex && isForeign,
+    ({ content, index, isForeign }) => content === 'number' && index !== amountIndex && isForeign,
   );
   if (hasForeignAmount && currencies.length === 1) return undefined;
   // A currency follows its amount more often than it precedes it.

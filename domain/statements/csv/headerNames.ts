@@ -19,7 +19,7 @@ const ROLE_NAMES: readonly [ColumnRole, RegExp][] = [
     \\w+sdag, fecha, f (valor|operacion), data, \\w*paiva, (created|finished) (on|at)`)],
   ['balance', matchWithin('balance, bal, \\w*saldo, solde, kontostand, disponible')],
   ['direction', matchWhole('direction, d c, c d, dr cr, cr dr, s h, sens, signo')],
-  ['fee', matchWhole(`(source |total |transaction )?fees?( amount)?, commissions?, gebuhr(en)?, frais,
+  ['fee', matchWhole(`(source |total |transaction )?fees?( amount)?, commissions?, gebue?hr(en)?, frais,
     comision, commission[ei], avgift, gebyr, prowizja`)],
   ['account', matchWhole(`account( name| number| no)?, (debit |credit )?card( number| no)?,
     auftragskonto, rekening, compte, cuenta, conto`)],
@@ -34,7 +34,7 @@ const ROLE_NAMES: readonly [ColumnRole, RegExp][] = [
     type (d |de l )?operation, tipo, transaktionstyp, typ (transakcji|operacji)`)],
   ['payer', matchWhole('payer, sender, source name, zahlungspflichtige ?r, avsandare, afsender')],
   ['payee', matchWithin(`payee$, (merchant|payee|target|partner|counter ?party)( name)?$, ^name$, vendor,
-    beneficiary, \\w*empfanger, begunstigter, name zahlungsbeteiligter, beneficiaire, beneficiario,
+    beneficiary, \\w*empfae?nger, begue?nstigter, name zahlungsbeteiligter, beneficiaire, beneficiario,
     comercio, esercente, ^naam, ^navn$, ^namn$, saaja, odbiorca, kontrahenta?`)],
   ['description', matchWithin(`description, narrative, narration, particulars, verwendungszweck,
     beschreibung, libelle, concepto, descripcion, descrizione, descricao, historico, omschrijving,
@@ -48,7 +48,7 @@ export const SECONDARY_NAME = matchWithin(`value, valuta\\w*, wertstellung, vale
   posted, posting, completed, finished, clearing, settle\\w+, ksiegowania, statement, due, net, tax,
   vat, group, reference, extended`);
 export const FOREIGN_NAME = matchWithin(`local, foreign, original\\w*, target, currency amount,
-  fremdwahrung\\w*, valutabelopp?`);
+  fremdwae?hrung\\w*, valutabelopp?`);
 export const PRIMARY_NAME = matchWithin('billing, billed');
 
 function isCurrencyWord(word: string): boolean {

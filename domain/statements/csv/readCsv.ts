@@ -4,6 +4,7 @@ import { MAX_COLUMN_COUNT } from '../limits';
 import { forEachInSteps, type Steps } from '../steps';
 import { findRole, StatementError, type Table, type TableRecord } from '../table';
 import { assignRoles } from './assignRoles';
+import { findExportRoles } from './exportLayout';
 import { scoreHeader } from './headerNames';
 import { profileColumns } from './profileColumns';
 import { selectRegularRows, splitRecords } from './splitRecords';
@@ -60,10 +61,11 @@ export function* readCsv(text: string): Steps<Table> {
     );
   }
   const profiles = yield* profileColumns(header, sample, maxCellCount);
-  const columns = assignRoles(profiles);
+  const exportRoles = findExportRoles(header);
+  const columns = exportRoles ?? assignRoles(profiles);
   const columnCount = Math.max(
     selectRegularRows(sample.map(({ cells }) => cells))[0]?.length ?? 0,
     profiles.findLastIndex(({ index }) => header[index] || findRole(columns, index)) + 1,
   );
-  return { format: 'csv', header, columnCount, columns, titleRecords, records };
+  return { format: exportRoles ? 'export' : 'csv', header, columnCount, columns, titleRecords, records };
 }

@@ -75,7 +75,7 @@ export function* splitRecords(text: string): Steps<TableRecord[]> {
   const records: TableRecord[] = [];
   yield* forEachInSteps(rows, (row, index) => {
     const cells = row.map(cleanCell);
-    if (cells.some(Boolean)) records.push({ rowNumber: index + 1, cells });
+    if (cells.some(Boolean)) records.push({ rowNumber: index + 1, cells, rawCells: row });
     assertRowCount(records.length);
   });
   return records;

@@ -1,0 +1,81 @@
+import { groupBy } from '../collections/maps';
+import { findRows, getUser, type Ledger } from '../ledger/ledger';
+import { scaleAmount } from '../money/amount';
+import { MAX_NAME_LENGTH } from '../records/fields';
+import { mapInSteps, type Steps } from '../statements/steps';
+import { sumRows } from '../statements/totals';
+import { type Change, createRow, deleteRow } from '../writes/changes';
+import type { Draft } from './draft';
+import { getStatementAmount, type ImportPlan, type PlannedRow } from './plan';
+import { type Edits, getCategoryId, getKind, isIncluded } from './review';
+import { findAccountSuffix, getLayoutKey, serializeLayout } from './savedLayout';
+import { toStorableText } from './storableText';
+
+const MILE_CURRENCIES = ['GBP', 'USD'];
+
+function buildImportRow(importId: string, { file, choices, statement }: Draft): Change {
+  return createRow('imports', importId, {
+    fileName: toStorableText(file.name, MAX_NAME_LENGTH) ?? 'Statement',
+    accountName: choices.accountName,
+    layoutKey: getLayoutKey(file.table),
+    layout: serializeLayout({
+      ...statement.conventions,
+      roles: choices.roles,
+      currency: choices.currency,
+      accountSuffix: findAccountSuffix(file.table),
+    }),
+  });
+}
+
+/** Creates the categories, events and vehicles that `rows` link to and the ledger lacks. */
+function buildParents(plan: ImportPlan, rows: readonly PlannedRow[], edits: Edits, currency: string): Change[] {
+  if (plan.newParents.size === 0) return [];
+  const rowsByParentId = {
+    categories: groupBy(rows, (row) => getCategoryId(row, edits)),
+    events: groupBy(rows, (row) => row.extras.eventId),
+    vehicles: groupBy(rows, (row) => row.extras.vehicleId),
+  };
+  return [...plan.newParents].flatMap(([id, { table, name }]) => {
+    const { firstDate, lastDate } = sumRows(rowsByParentId[table].get(id) ?? [], getStatementAmount);
+    if (firstDate === null) return [];
+    if (table === 'categories') return createRow(table, id, { name, icon: 'tag' });
+    if (table === 'vehicles') {
+      return createRow(table, id, { name, odometerUnit: MILE_CURRENCIES.includes(currency) ? 'mi' : 'km' });
+    }
+    return createRow(table, id, { name, type: 'custom', startDate: firstDate, endDate: lastDate, budgetMinor: 0 });
+  });
+}
+
+/** The job that saves the ticked rows of a draft, beneath a new row of `imports`. */
+export function* buildImportChanges(
+  ledger: Ledger,
+  draft: Draft & { plan: ImportPlan },
+  edits: Edits,
+  importId: string,
+): Steps<Change[]> {
+  const { plan } = draft;
+  const { minorDigits, currency } = getUser(ledger);
+  const rows = plan.rows.filter((row) => isIncluded(row, edits));
+  const rowChanges = yield* mapInSteps(rows, (row) => {
+    const { id, date, merchant, note } = row;
+    // Another phone may have raised the account's decimals since the plan was made.
+    const amountMinor = scaleAmount(row.amountMinor, plan.minorDigits, minorDigits);
+    const kind = getKind(row, edits);
+    if (kind === 'income') return createRow('incomes', id, { amountMinor, date, note, importId, source: merchant });
+    const categoryId = getCategoryId(row, edits);
+    return createRow('expenses', id, { amountMinor, date, note, importId, kind, merchant, categoryId, ...row.extras });
+  });
+  return [buildImportRow(importId, draft), ...buildParents(plan, rows, edits, currency), ...rowChanges];
+}
+
+export function countImportedRows(ledger: Ledger, importId: string): number {
+  return findRows(ledger, 'expenses', 'importId', importId).length + findRows(ledger, 'incomes', 'importId', importId).length;
+}
+
+/** The import's own row goes last, as deleting it would detach the rows that are left. */
+export function buildUndoChanges(ledger: Ledger, importId: string): Change[] {
+  const deletions = (['expenses', 'incomes'] as const).flatMap((table) =>
+    findRows(ledger, table, 'importId', importId).map(({ id }) => deleteRow(table, id)),
+  );
+  return [...deletions, deleteRow('imports', importId)];
+}

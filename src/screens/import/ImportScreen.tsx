@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { NO_EDITS } from '@waypurse/domain/imports/review';
+import type { ReactNode } from 'react';
+
+import { confirm } from '@/components/overlays/confirm';
+
+import { ReviewStep } from './review/ReviewStep';
+import { AccountStep } from './steps/AccountStep';
+import { ActivityStep } from './steps/ActivityStep';
+import { DoneStep } from './steps/DoneStep';
+import { QuestionStep } from './steps/QuestionStep';
+import { StartStep } from './steps/StartStep';
+import { useImportFlow } from './useImportFlow';
+
+export function ImportScreen(): ReactNode {
+  const navigation = useNavigation();
+  const flow = useImportFlow();
+  const { stage, activity, edits } = flow;
+
+  usePreventRemove(stage.name === 'draft' && edits !== NO_EDITS && !activity, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: 'Leave without importing?',
+      message: 'Your ticks and changes to these rows will be lost.',
+      confirmLabel: 'Leave',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  if (activity) return <ActivityStep {...activity} />;
+  switch (stage.name) {
+    case 'start':
+      return <StartStep flow={flow} />;
+    case 'account':
+      return <AccountStep flow={flow} file={stage.file} choices={stage.choices} />;
+    case 'draft':
+      return stage.draft.plan ? (
+        <ReviewStep flow={flow} draft={stage.draft} plan={stage.draft.plan} />
+      ) : (
+        <QuestionStep flow={flow} draft={stage.draft} />
+      );
+    case 'done':
+      return <DoneStep flow={flow} importId={stage.importId} totals={stage.totals} />;
+  }
+}

@@ -1,0 +1,113 @@
+import type { Draft } from '@waypurse/domain/imports/draft';
+import { type ImportPlan, OMISSION_LABELS } from '@waypurse/domain/imports/plan';
+import {
+  getCategoryId, getKind, isIncluded, listReviewItems, type ReviewFilter, type ReviewItem, setIncluded, sumIncludedRows,
+} from '@waypurse/domain/imports/review';
+import { formatCount, formatInteger } from '@waypurse/domain/text/text';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import type { Option } from '@/components/controls/option';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { joinFacts } from '@/components/joinFacts';
+import { PanelList } from '@/components/layout/PanelList';
+import { Section } from '@/components/layout/Section';
+import { Stack } from '@/components/layout/Stack';
+import { StatTile } from '@/components/layout/StatTile';
+import { CardRow } from '@/components/rows/CardRow';
+import { Text } from '@/components/Text';
+
+import { TotalsPanel } from '../TotalsPanel';
+import type { ImportFlow } from '../useImportFlow';
+import { ImportBar } from './ImportBar';
+import { PlannedRowItem } from './PlannedRowItem';
+import { ReviewNotices } from './ReviewNotices';
+
+const PAGE_SIZE = 100;
+const MAX_PREVIEW_LENGTH = 160;
+const FILTER_OPTIONS: Option<ReviewFilter>[] = [
+  { value: 'all', label: 'New' },
+  { value: 'doubtful', label: 'To check' },
+  { value: 'leftOut', label: 'Left out' },
+];
+const EMPTY_MESSAGES: Record<ReviewFilter, string> = {
+  all: 'This file has no rows to add.',
+  doubtful: 'No row looks like a transfer or like one that you have.',
+  leftOut: 'Nothing is left out.',
+};
+
+interface ReviewStepProps {
+  flow: ImportFlow;
+  draft: Draft;
+  plan: ImportPlan;
+}
+
+export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
+  const { edits, setEdits } = flow;
+  const [filter, setFilter] = useState<ReviewFilter>('all');
+  // FlashList lays out every item that it is given, so it is given one more page at a time.
+  const [itemCount, setItemCount] = useState(PAGE_SIZE);
+  const items = listReviewItems(plan, edits, filter);
+  const totals = sumIncludedRows(plan, edits);
+  const includedCount = totals.outCount + totals.inCount;
+  const leftOutCount = plan.rows.length - includedCount + plan.omitted.length;
+  const hasTicks = items.some((item) => 'id' in item && isIncluded(item, edits));
+  const showLeftOut = (): void => setFilter('leftOut');
+
+  function toggleAll(): void {
+    const rows = items.filter((item) => 'id' in item);
+    setEdits((current) => setIncluded(current, rows, !hasTicks));
+  }
+
+  function renderItem(item: ReviewItem): ReactNode {
+    if ('reason' in item) {
+      const text = joinFacts(`Row ${item.record.rowNumber}`, ...item.record.cells);
+      return <CardRow title={OMISSION_LABELS[item.reason]} subtitle={text.slice(0, MAX_PREVIEW_LENGTH)} isMultiline />;
+    }
+    const categoryId = getCategoryId(item, edits);
+    return (
+      <PlannedRowItem
+        row={item}
+        isIncluded={isIncluded(item, edits)}
+        kind={getKind(item, edits)}
+        categoryId={categoryId}
+        newCategoryName={plan.newParents.get(categoryId)?.name}
+        onEdit={setEdits}
+      />
+    );
+  }
+
+  return (
+    <Stack gap="none" fill>
+      <PanelList
+        title="Check and import"
+        subtitle={draft.file.name}
+        panel={
+          <TotalsPanel totals={totals}>
+            <StatTile label="Left out" value={formatInteger(leftOutCount)} caption={leftOutCount > 0 ? 'See why' : 'No rows'} onPress={showLeftOut} />
+          </TotalsPanel>
+        }
+        items={items.slice(0, itemCount)}
+        getKey={({ record }) => String(record.rowNumber)}
+        getItemType={(item) => ('reason' in item ? 'omitted' : 'planned')}
+        renderItem={renderItem}
+        onEndReached={() => {
+          if (itemCount < items.length) setItemCount(itemCount + PAGE_SIZE);
+        }}
+        empty={<Text color="secondaryText" align="center">{EMPTY_MESSAGES[filter]}</Text>}
+        footer={plan.rows.length === 0 && <Button variant="text" label="Use another file" onPress={flow.restartFlow} />}
+      >
+        <ReviewNotices flow={flow} draft={draft} plan={plan} onShowLeftOut={showLeftOut} />
+        <SegmentedControl label="Rows to show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        {items.length > 0 && (
+          <Section
+            variant="label"
+            title={formatCount(items.length, 'row')}
+            action={filter !== 'leftOut' && <Button variant="text" isCompact label={hasTicks ? 'Untick all' : 'Tick all'} onPress={toggleAll} />}
+          />
+        )}
+      </PanelList>
+      <ImportBar rowCount={includedCount} failure={flow.failure} onImport={() => flow.saveDraft(draft, plan)} />
+    </Stack>
+  );
+}

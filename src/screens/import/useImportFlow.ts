@@ -1,0 +1,123 @@
+import { buildImportChanges } from '@waypurse/domain/imports/changes';
+import { type Choices, type Draft, prepareDraft, type StatementFile } from '@waypurse/domain/imports/draft';
+import type { ImportPlan } from '@waypurse/domain/imports/plan';
+import { type Edits, NO_EDITS, sumIncludedRows } from '@waypurse/domain/imports/review';
+import { assertByteCount } from '@waypurse/domain/statements/limits';
+import { readTable } from '@waypurse/domain/statements/readTable';
+import type { Steps } from '@waypurse/domain/statements/steps';
+import { StatementError } from '@waypurse/domain/statements/table';
+import type { Totals } from '@waypurse/domain/statements/totals';
+import { useRef, useState } from 'react';
+
+import { describeFailure } from '@/components/feedback/failure';
+import { useToday } from '@/data/clock';
+import { useCommitJob, useLedger } from '@/data/ledger';
+import { useDevice } from '@/device/DeviceContext';
+import type { PickedFile } from '@/device/files';
+import { yieldIfBusy } from '@/sync/scheduling';
+
+const EXPORT_ACCOUNT_NAME = 'Waypurse export';
+
+type Stage =
+  | { name: 'start' }
+  | { name: 'account'; file: StatementFile; choices?: Choices }
+  | { name: 'draft'; draft: Draft }
+  | { name: 'done'; importId: string; totals: Totals };
+
+export interface Activity {
+  label: string;
+  /** From 0 to 1, if it is known. */
+  progress?: number;
+}
+
+export interface ImportFlow {
+  stage: Stage;
+  activity: Activity | null;
+  /** Why the last action failed. The stage is then unchanged. */
+  failure: string | null;
+  edits: Edits;
+  setEdits(update: (edits: Edits) => Edits): void;
+  pickFile(): void;
+  applyChoices(file: StatementFile, choices: Choices): void;
+  changeAccount(draft: Draft): void;
+  saveDraft(draft: Draft, plan: ImportPlan): void;
+  restartFlow(): void;
+}
+
+async function runInSlices<Result>(steps: Steps<Result>): Promise<Result> {
+  for (;;) {
+    await yieldIfBusy();
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+async function readFile(file: PickedFile): Promise<StatementFile> {
+  assertByteCount(file.sizeBytes);
+  return { name: file.name, table: await runInSlices(readTable(await file.readBytes())) };
+}
+
+export function useImportFlow(): ImportFlow {
+  const { files, cryptography, haptics } = useDevice();
+  const ledger = useLedger();
+  const today = useToday();
+  const commitJob = useCommitJob();
+  const [stage, setStage] = useState<Stage>({ name: 'start' });
+  const [activity, setActivity] = useState<Activity | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [edits, setEdits] = useState(NO_EDITS);
+  // State would be too late: both taps of a double tap can arrive before the next render.
+  const isRunningRef = useRef(false);
+
+  async function runAction(action: () => Promise<void>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setFailure(null);
+    await action().catch((error: unknown) =>
+      setFailure(error instanceof StatementError ? error.message : describeFailure(error).message),
+    );
+    setActivity(null);
+    isRunningRef.current = false;
+  }
+
+  async function showDraft(file: StatementFile, choices: Choices): Promise<void> {
+    setActivity({ label: 'Checking the rows' });
+    setStage({ name: 'draft', draft: await runInSlices(prepareDraft(ledger, file, choices, today)) });
+  }
+
+  async function openFile(): Promise<void> {
+    const pickedFile = await files.pickFile();
+    if (!pickedFile) return;
+    setActivity({ label: 'Reading the file' });
+    const file = await readFile(pickedFile);
+    setEdits(NO_EDITS);
+    if (file.table.format === 'export') await showDraft(file, { accountName: EXPORT_ACCOUNT_NAME });
+    else setStage({ name: 'account', file });
+  }
+
+  async function commitDraft(draft: Draft, plan: ImportPlan): Promise<void> {
+    const showProgress = (progress: number): void => setActivity({ label: 'Importing', progress });
+    showProgress(0);
+    const importId = cryptography.createUuid();
+    const changes = await runInSlices(buildImportChanges(ledger, { ...draft, plan }, edits, importId));
+    await commitJob(`Import ${draft.file.name}`, changes, showProgress);
+    haptics.play('success');
+    setStage({ name: 'done', importId, totals: sumIncludedRows(plan, edits) });
+  }
+
+  return {
+    stage,
+    activity,
+    failure,
+    edits,
+    setEdits,
+    pickFile: () => runAction(openFile),
+    applyChoices: (file, choices) => runAction(() => showDraft(file, choices)),
+    changeAccount: ({ file, choices }) => setStage({ name: 'account', file, choices }),
+    saveDraft: (draft, plan) => runAction(() => commitDraft(draft, plan)),
+    restartFlow: () => {
+      setFailure(null);
+      setStage({ name: 'start' });
+    },
+  };
+}
