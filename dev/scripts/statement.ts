@@ -36,14 +36,20 @@ function getHundredths({ amount }: StatementRow): number {
 }
 
 function describeUnreadable({ skipped }: Statement): string[] {
-  return skipped.filter(isUnreadable).map(
-    ({ record, reason }) => `Row ${record.rowNumber} is left out. ${SKIP_REASON_LABELS[reason]}: ${record.cells.join(' | ')}`,
-  );
+  return skipped
+    .filter(isUnreadable)
+    .map(
+      ({ record, reason }) =>
+        `Row ${record.rowNumber} is left out. ${SKIP_REASON_LABELS[reason]}: ${record.cells.join(' | ')}`,
+    );
 }
 
 /** Covers the rows in `currencyFlag`, or else in the first row's currency. */
 function buildReport(statement: Statement, currencyFlag: string | undefined): object {
-  const rowsByCurrency = groupBy(statement.rows, (row) => row.currency ?? currencyFlag?.toUpperCase() ?? '');
+  const rowsByCurrency = groupBy(
+    statement.rows,
+    (row) => row.currency ?? currencyFlag?.toUpperCase() ?? '',
+  );
   const currencies = [...rowsByCurrency.keys()];
   const currency = parseChoice('currency', currencyFlag, currencies) ?? currencies[0] ?? '';
   const rows = rowsByCurrency.get(currency) ?? [];

@@ -40,7 +40,8 @@ export class ExportRowReader {
   }
 
   readonly describeRow = (row: StatementRow): RowDescription => {
-    const isRefund = normalizeText(this.readCell(row, 'Type')) === normalizeText(EXPORT_TYPES.refund);
+    const isRefund =
+      normalizeText(this.readCell(row, 'Type')) === normalizeText(EXPORT_TYPES.refund);
     const inflowKind = isRefund ? 'refund' : 'income';
     return {
       kind: row.amount < 0 ? 'expense' : inflowKind,
@@ -50,7 +51,9 @@ export class ExportRowReader {
       extras: {
         eventId: this.resolveParentId(row, 'Event', 'events'),
         vehicleId: this.resolveParentId(row, 'Vehicle', 'vehicles'),
-        vehicleCostType: VEHICLE_COST_TYPES.find((type) => type === this.readCell(row, 'Vehicle cost')),
+        vehicleCostType: VEHICLE_COST_TYPES.find(
+          (type) => type === this.readCell(row, 'Vehicle cost'),
+        ),
         splitId: this.readId(row, 'Split'),
         ...this.readForeignAmount(row),
       },
@@ -62,8 +65,15 @@ export class ExportRowReader {
     return getCell(record, this.indexes.get(column));
   }
 
-  private readText({ record }: StatementRow, column: ExportColumn, maxLength: number): string | null {
-    return toStorableText(unescapeCell(record.rawCells?.[this.indexes.get(column) ?? -1] ?? ''), maxLength);
+  private readText(
+    { record }: StatementRow,
+    column: ExportColumn,
+    maxLength: number,
+  ): string | null {
+    return toStorableText(
+      unescapeCell(record.rawCells?.[this.indexes.get(column) ?? -1] ?? ''),
+      maxLength,
+    );
   }
 
   private readId(row: StatementRow, column: ExportColumn): string | null {
@@ -77,17 +87,25 @@ export class ExportRowReader {
     if (!cell || !isCurrencyCode(foreignCurrency)) return {};
     // The export has no thousands separators, so a comma is a spreadsheet's decimal mark.
     const value = Math.abs(getValue(cell, cell.text.includes('.') ? '.' : ','));
-    const foreignAmountMinor = Math.round(value / 10 ** (AMOUNT_DIGITS - getCurrency(foreignCurrency).digits));
+    const foreignAmountMinor = Math.round(
+      value / 10 ** (AMOUNT_DIGITS - getCurrency(foreignCurrency).digits),
+    );
     const exchangeRate = parseRate(this.readCell(row, 'Exchange rate').replace(',', '.')).rate;
     return foreignAmountMinor > 0 ? { foreignAmountMinor, foreignCurrency, exchangeRate } : {};
   }
 
-  private resolveParentId(row: StatementRow, column: ExportColumn, table: NewParent['table']): string | null {
+  private resolveParentId(
+    row: StatementRow,
+    column: ExportColumn,
+    table: NewParent['table'],
+  ): string | null {
     const name = this.readText(row, column, MAX_NAME_LENGTH);
     if (name === null) return null;
     return getOrInsert(this.parentIdsByName, `${table} ${name}`, () => {
       const key = normalizeText(name);
-      const parent = listRows(this.ledger, table).find((other) => normalizeText(other.name) === key);
+      const parent = listRows(this.ledger, table).find(
+        (other) => normalizeText(other.name) === key,
+      );
       if (parent) return parent.id;
       const id = deriveId('exported-parent', table, key);
       this.newParents.set(id, { table, name });

@@ -28,7 +28,12 @@ function buildImportRow(importId: string, { file, choices, statement }: Draft): 
 }
 
 /** Creates the categories, events and vehicles that `rows` link to and the ledger lacks. */
-function buildParents(plan: ImportPlan, rows: readonly PlannedRow[], edits: Edits, currency: string): Change[] {
+function buildParents(
+  plan: ImportPlan,
+  rows: readonly PlannedRow[],
+  edits: Edits,
+  currency: string,
+): Change[] {
   if (plan.newParents.size === 0) return [];
   const rowsByParentId = {
     categories: groupBy(rows, (row) => getCategoryId(row, edits)),
@@ -36,13 +41,25 @@ function buildParents(plan: ImportPlan, rows: readonly PlannedRow[], edits: Edit
     vehicles: groupBy(rows, (row) => row.extras.vehicleId),
   };
   return [...plan.newParents].flatMap(([id, { table, name }]) => {
-    const { firstDate, lastDate } = sumRows(rowsByParentId[table].get(id) ?? [], getStatementAmount);
+    const { firstDate, lastDate } = sumRows(
+      rowsByParentId[table].get(id) ?? [],
+      getStatementAmount,
+    );
     if (firstDate === null) return [];
     if (table === 'categories') return createRow(table, id, { name, icon: 'tag' });
     if (table === 'vehicles') {
-      return createRow(table, id, { name, odometerUnit: MILE_CURRENCIES.includes(currency) ? 'mi' : 'km' });
+      return createRow(table, id, {
+        name,
+        odometerUnit: MILE_CURRENCIES.includes(currency) ? 'mi' : 'km',
+      });
     }
-    return createRow(table, id, { name, type: 'custom', startDate: firstDate, endDate: lastDate, budgetMinor: 0 });
+    return createRow(table, id, {
+      name,
+      type: 'custom',
+      startDate: firstDate,
+      endDate: lastDate,
+      budgetMinor: 0,
+    });
   });
 }
 
@@ -61,15 +78,32 @@ export function* buildImportChanges(
     // Another phone may have raised the account's decimals since the plan was made.
     const amountMinor = scaleAmount(row.amountMinor, plan.minorDigits, minorDigits);
     const kind = getKind(row, edits);
-    if (kind === 'income') return createRow('incomes', id, { amountMinor, date, note, importId, source: merchant });
+    if (kind === 'income')
+      return createRow('incomes', id, { amountMinor, date, note, importId, source: merchant });
     const categoryId = getCategoryId(row, edits);
-    return createRow('expenses', id, { amountMinor, date, note, importId, kind, merchant, categoryId, ...row.extras });
+    return createRow('expenses', id, {
+      amountMinor,
+      date,
+      note,
+      importId,
+      kind,
+      merchant,
+      categoryId,
+      ...row.extras,
+    });
   });
-  return [buildImportRow(importId, draft), ...buildParents(plan, rows, edits, currency), ...rowChanges];
+  return [
+    buildImportRow(importId, draft),
+    ...buildParents(plan, rows, edits, currency),
+    ...rowChanges,
+  ];
 }
 
 export function countImportedRows(ledger: Ledger, importId: string): number {
-  return findRows(ledger, 'expenses', 'importId', importId).length + findRows(ledger, 'incomes', 'importId', importId).length;
+  return (
+    findRows(ledger, 'expenses', 'importId', importId).length +
+    findRows(ledger, 'incomes', 'importId', importId).length
+  );
 }
 
 /** The import's own row goes last, as deleting it would detach the rows that are left. */

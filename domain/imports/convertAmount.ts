@@ -18,7 +18,9 @@ export function convertAmount(
   const minor = Math.abs(amount) / 10 ** (AMOUNT_DIGITS - digits);
   if (!Number.isInteger(minor)) return 'tooPrecise';
   if (!isForeign) {
-    return minor > MAX_MAJOR_AMOUNT * 10 ** digits ? 'outOfRange' : { amountMinor: minor, extras: {} };
+    return minor > MAX_MAJOR_AMOUNT * 10 ** digits
+      ? 'outOfRange'
+      : { amountMinor: minor, extras: {} };
   }
 
   if (rate === undefined) return 'needsRate';

@@ -8,6 +8,7 @@ import { forEachInSteps, type Steps } from '../statements/steps';
 import { normalizeText } from '../text/text';
 import { createCategoryChooser, type History } from './history';
 import type { Doubt, RowDescription, RowKind } from './plan';
+import { toStorableText } from './storableText';
 import { tidyMerchant } from './tidyMerchant';
 
 const TRANSFER_WORDS = matchWithin(`transfers?, xfer, tfr, top ?up by, topup, savings?, own account,
@@ -44,7 +45,8 @@ export function* createBankRowDescriber(
 
   function classifyMoneyIn(merchant: string, words: string): RowKind {
     if (INCOME_WORDS.test(words) || TAX_WORDS.test(words)) return 'income';
-    const wasPaid = paidMerchants.has(merchant) || history.categoryCounts.has(normalizeText(merchant));
+    const wasPaid =
+      paidMerchants.has(merchant) || history.categoryCounts.has(normalizeText(merchant));
     return wasPaid || REFUND_WORDS.test(words) ? 'refund' : 'income';
   }
 

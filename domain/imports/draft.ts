@@ -32,11 +32,16 @@ export interface Draft {
 }
 
 /** Reads and plans a file, with the account's saved layout beneath the user's choices. */
-export function* prepareDraft(ledger: Ledger, file: StatementFile, userChoices: Choices, today: Day): Steps<Draft> {
+export function* prepareDraft(
+  ledger: Ledger,
+  file: StatementFile,
+  userChoices: Choices,
+  today: Day,
+): Steps<Draft> {
   const { accountName, rates = {} } = userChoices;
   const saved = findSavedLayout(ledger, file.table, accountName);
-  const choices = { roles: saved.roles, currency: saved.currency, ...userChoices };
-  const statement = yield* readStatement(file.table, choices, saved);
+  const choices = { ...saved, ...userChoices };
+  const statement = yield* readStatement(file.table, choices);
 
   const homeCurrency = getUser(ledger).currency;
   const { currencyCandidates, questions, columns } = statement;
@@ -44,7 +49,9 @@ export function* prepareDraft(ledger: Ledger, file: StatementFile, userChoices: 
   const currency = choices.currency ?? (canBeHome ? homeCurrency : null);
 
   const isSettled = currency !== null && questions.length === 0 && !findMissingRole(columns);
-  const plan = isSettled ? yield* planImport(ledger, statement, { accountName, currency, rates, today }) : null;
+  const plan = isSettled
+    ? yield* planImport(ledger, statement, { accountName, currency, rates, today })
+    : null;
   return { file, choices, statement, currency, plan };
 }
 

@@ -22,7 +22,11 @@ export function* readHistory(ledger: Ledger): Steps<History> {
     ids.add(id);
     if (merchant === null) return;
     const key = getOrInsert(keysByMerchant, merchant, () => normalizeText(merchant));
-    addToTotal(getOrInsert(categoryCounts, key, () => new Map()), categoryId, 1);
+    addToTotal(
+      getOrInsert(categoryCounts, key, () => new Map()),
+      categoryId,
+      1,
+    );
   });
   return { ids, categoryCounts };
 }
@@ -53,10 +57,13 @@ export function createCategoryChooser(
   }
 
   return (merchant, fileCategory) =>
-    getOrInsert(idsByInput, `${merchant}\n${fileCategory}`, () =>
-      findUsualCategoryId(history, merchant) ??
-      getOrInsert(idsByFileCategory, fileCategory, () => findByFileCategory(fileCategory)) ??
-      findByWords(merchant) ??
-      OTHER_CATEGORY_ID,
+    getOrInsert(
+      idsByInput,
+      `${merchant}\n${fileCategory}`,
+      () =>
+        findUsualCategoryId(history, merchant) ??
+        getOrInsert(idsByFileCategory, fileCategory, () => findByFileCategory(fileCategory)) ??
+        findByWords(merchant) ??
+        OTHER_CATEGORY_ID,
     );
 }

@@ -22,7 +22,11 @@ function formatForeignAmount(row: PlannedRow['extras'], sign: number): string | 
 }
 
 /** The typed rows, and those that another file of this account brought. A split counts whole. */
-function* listCandidates(ledger: Ledger, accountName: string, fileIds: ReadonlySet<string>): Steps<Candidate[]> {
+function* listCandidates(
+  ledger: Ledger,
+  accountName: string,
+  fileIds: ReadonlySet<string>,
+): Steps<Candidate[]> {
   const accountImportIds = new Set(
     listRows(ledger, 'imports')
       .filter((other) => normalizeText(other.accountName) === normalizeText(accountName))

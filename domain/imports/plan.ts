@@ -10,7 +10,13 @@ export type RowKind = Expense['kind'] | 'income';
 export type ExpenseExtras = Partial<
   Pick<
     Expense,
-    'eventId' | 'vehicleId' | 'vehicleCostType' | 'splitId' | 'foreignAmountMinor' | 'foreignCurrency' | 'exchangeRate'
+    | 'eventId'
+    | 'vehicleId'
+    | 'vehicleCostType'
+    | 'splitId'
+    | 'foreignAmountMinor'
+    | 'foreignCurrency'
+    | 'exchangeRate'
   >
 >;
 

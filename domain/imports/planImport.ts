@@ -21,12 +21,18 @@ export interface PlanOptions {
 }
 
 /** Decides what each row of a statement becomes. */
-export function* planImport(ledger: Ledger, statement: Statement, options: PlanOptions): Steps<ImportPlan> {
+export function* planImport(
+  ledger: Ledger,
+  statement: Statement,
+  options: PlanOptions,
+): Steps<ImportPlan> {
   const user = getUser(ledger);
   const lastAllowedDay = addMonthsToDay(options.today, 12);
   const history = yield* readHistory(ledger);
-  const exportReader = statement.table.format === 'export' ? new ExportRowReader(ledger, statement) : null;
-  const describeRow = exportReader?.describeRow ?? (yield* createBankRowDescriber(ledger, history, statement.rows));
+  const exportReader =
+    statement.table.format === 'export' ? new ExportRowReader(ledger, statement) : null;
+  const describeRow =
+    exportReader?.describeRow ?? (yield* createBankRowDescriber(ledger, history, statement.rows));
   const createRowId = createRowIdFactory(options.accountName);
 
   const rows: PlannedRow[] = [];
@@ -48,7 +54,14 @@ export function* planImport(ledger: Ledger, statement: Statement, options: PlanO
 
     const description = describeRow(row);
     const extras = { ...description.extras, ...converted.extras };
-    return rows.push({ id, record, date, amountMinor: converted.amountMinor, ...description, extras });
+    return rows.push({
+      id,
+      record,
+      date,
+      amountMinor: converted.amountMinor,
+      ...description,
+      extras,
+    });
   });
   yield* flagLikelyMatches(ledger, rows, options.accountName, fileIds);
 

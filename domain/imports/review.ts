@@ -1,7 +1,13 @@
 import { isUnreadable } from '../statements/reasons';
 import type { SkippedRecord } from '../statements/statement';
 import { sumRows, type Totals } from '../statements/totals';
-import { getStatementAmount, type ImportPlan, type OmissionReason, type PlannedRow, type RowKind } from './plan';
+import {
+  getStatementAmount,
+  type ImportPlan,
+  type OmissionReason,
+  type PlannedRow,
+  type RowKind,
+} from './plan';
 
 /** The user's changes to a plan. They are keyed by id or name, so they outlast a new plan. */
 export interface Edits {
@@ -11,7 +17,11 @@ export interface Edits {
   categoryIdByKey: ReadonlyMap<string, string>;
 }
 
-export const NO_EDITS: Edits = { isIncludedById: new Map(), inflowKindById: new Map(), categoryIdByKey: new Map() };
+export const NO_EDITS: Edits = {
+  isIncludedById: new Map(),
+  inflowKindById: new Map(),
+  categoryIdByKey: new Map(),
+};
 
 export type ReviewFilter = 'all' | 'doubtful' | 'leftOut';
 export type ReviewItem = PlannedRow | SkippedRecord<OmissionReason>;
@@ -36,17 +46,27 @@ export function setIncluded(edits: Edits, rows: readonly PlannedRow[], value: bo
   return { ...edits, isIncludedById };
 }
 
-export function setInflowKind(edits: Edits, row: PlannedRow, kind: Exclude<RowKind, 'expense'>): Edits {
+export function setInflowKind(
+  edits: Edits,
+  row: PlannedRow,
+  kind: Exclude<RowKind, 'expense'>,
+): Edits {
   return { ...edits, inflowKindById: new Map(edits.inflowKindById).set(row.id, kind) };
 }
 
 /** Applies to every row of the same merchant. */
 export function setCategoryId(edits: Edits, row: PlannedRow, categoryId: string): Edits {
-  return { ...edits, categoryIdByKey: new Map(edits.categoryIdByKey).set(row.merchant ?? row.id, categoryId) };
+  return {
+    ...edits,
+    categoryIdByKey: new Map(edits.categoryIdByKey).set(row.merchant ?? row.id, categoryId),
+  };
 }
 
 export function sumIncludedRows(plan: ImportPlan, edits: Edits): Totals {
-  return sumRows(plan.rows.filter((row) => isIncluded(row, edits)), getStatementAmount);
+  return sumRows(
+    plan.rows.filter((row) => isIncluded(row, edits)),
+    getStatementAmount,
+  );
 }
 
 /** Whether the record may be a real transaction that cannot be saved as it is. */
@@ -55,7 +75,11 @@ export function isProblem(omission: SkippedRecord<OmissionReason>): boolean {
 }
 
 /** Among the rows left out, problems come first, then those that can be ticked. */
-export function listReviewItems(plan: ImportPlan, edits: Edits, filter: ReviewFilter): readonly ReviewItem[] {
+export function listReviewItems(
+  plan: ImportPlan,
+  edits: Edits,
+  filter: ReviewFilter,
+): readonly ReviewItem[] {
   if (filter === 'all') return plan.rows;
   if (filter === 'doubtful') return plan.rows.filter((row) => row.doubt !== null);
   return [

@@ -7,7 +7,7 @@ import { deriveId } from '../records/ids';
 import type { StatementImport } from '../records/schema';
 import { isPlainObject } from '../records/validation';
 import { DATE_ORDERS } from '../statements/cells/dates';
-import type { Layout } from '../statements/statement';
+import { type Layout, SPENDING_SIGNS } from '../statements/statement';
 import { COLUMN_ROLES, getCell, type Table } from '../statements/table';
 import { compareStrings, normalizeText } from '../text/text';
 
@@ -17,7 +17,7 @@ const roleSchema = yup.string().oneOf(COLUMN_ROLES).nullable();
 const savedLayoutSchema = yup.object({
   dateOrder: yup.string().oneOf(DATE_ORDERS),
   decimalMark: yup.string().oneOf(['.', ','] as const),
-  signConvention: yup.string().oneOf(['positive', 'negative'] as const),
+  signConvention: yup.string().oneOf(SPENDING_SIGNS),
   roles: yup.mixed(
     (roles): roles is NonNullable<Layout['roles']> =>
       isPlainObject(roles) && Object.values(roles).every((role) => roleSchema.isValidSync(role)),
@@ -58,7 +58,9 @@ export function parseLayout({ layout }: StatementImport): SavedLayout {
 
 /** Newest first. */
 export function listImports(ledger: Ledger): StatementImport[] {
-  return [...listRows(ledger, 'imports')].sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+  return [...listRows(ledger, 'imports')].sort((left, right) =>
+    compareStrings(right.createdAt, left.createdAt),
+  );
 }
 
 function listImportsOfShape(ledger: Ledger, table: Table): StatementImport[] {

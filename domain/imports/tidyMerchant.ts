@@ -10,7 +10,9 @@ const PREFIX = new RegExp(
     'compra(?: tarj\\.?| tarjeta)?(?: en)?|pago(?: movil)? en|pagamento pos|bea',
     'dankort-nota|visa k[oø]b [a-z]{3}|kortköp|varekjøp|płatność kartą',
     'x?\\d{4,}|\\d+[-/.,][-/.,\\d]*\\d',
-  ].join('|')})[:,]?\\s+(?:(?:to|from|at)\\s+)?|^(?:sq|sumup|zettle_?|iz|tst|sp|paypal|pp|crv) ?\\*\\s*|^\\[\\w\\w\\]\\s*`,
+  ].join(
+    '|',
+  )})[:,]?\\s+(?:(?:to|from|at)\\s+)?|^(?:sq|sumup|zettle_?|iz|tst|sp|paypal|pp|crv) ?\\*\\s*|^\\[\\w\\w\\]\\s*`,
   'i',
 );
 
@@ -26,7 +28,7 @@ const MAX_TEXT_LENGTH = 300;
 function capitalizeWord(word: string, index: number): string {
   if (INITIALS.test(word)) return word.toUpperCase();
   if (index > 0 && MINOR_WORD.test(word)) return word;
-  return word.replace(/(?:^|[-/(])[^(]/g, (start) => start.toUpperCase());
+  return word.replace(/(?:^|[-/(.])[^(]/g, (start) => start.toUpperCase());
 }
 
 function removePrefixes(text: string): string {
@@ -42,6 +44,8 @@ export function tidyMerchant(bankText: string): string {
     (suffixIndex > 0 ? text.slice(0, suffixIndex) : text)
       .replace(WEB_ADDRESS, '$1')
       .replace(LEGAL_FORM, '')
-      .replace(/[-\s,:;#]+$/, '') || text;
-  return name === name.toUpperCase() ? name.toLowerCase().split(' ').map(capitalizeWord).join(' ') : name;
+      .replace(/[-–\s,:;#]+$/, '') || text;
+  return name === name.toUpperCase()
+    ? name.toLowerCase().split(' ').map(capitalizeWord).join(' ')
+    : name;
 }

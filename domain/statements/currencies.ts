@@ -15,7 +15,10 @@ function findTitleCurrency({ titleRecords }: Table): Candidates {
 }
 
 /** Returns a function that lists the currencies an entry could be in: one if the file states it. */
-export function createCurrencyReader(table: Table, columns: ColumnIndexes): (entry: Entry) => Candidates {
+export function createCurrencyReader(
+  table: Table,
+  columns: ColumnIndexes,
+): (entry: Entry) => Candidates {
   const amountName = table.header[columns.amount ?? columns.debit ?? columns.credit ?? -1];
   const inHeader = findNamedCurrencies(amountName ?? '');
   const inTitle = findTitleCurrency(table);

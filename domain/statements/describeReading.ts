@@ -4,7 +4,10 @@ import { readDate } from './cells/dates';
 import type { Conventions } from './statement';
 
 /** What an example cell of a question means under one answer, in the user's words. */
-export function describeReading(cell: string, answer: NonNullable<Conventions[keyof Conventions]>): string {
+export function describeReading(
+  cell: string,
+  answer: NonNullable<Conventions[keyof Conventions]>,
+): string {
   const amount = readAmount(cell);
   if (answer === '.' || answer === ',') {
     return amount ? String(getValue(amount, answer) / 10 ** AMOUNT_DIGITS) : cell;

@@ -8,7 +8,9 @@ export function createFeeReader(
   const charged = movements.filter(({ fee }) => fee !== 0);
   const isInAmount =
     /^net\b/i.test(amountName) ||
-    charged.some(({ value, balanceChange }) => value !== 0 && Math.abs(balanceChange) === Math.abs(value));
+    charged.some(
+      ({ value, balanceChange }) => value !== 0 && Math.abs(balanceChange) === Math.abs(value),
+    );
   const isAfterFees = /after fees/i.test(amountName);
   // A fee whose sign differs from the usual one was refunded.
   const usualSign = charged.reduce((vote, { fee }) => vote + Math.sign(fee), 0) < 0 ? -1 : 1;

@@ -25,7 +25,8 @@ export interface MovementOptions {
 }
 
 function readMovement(entry: Entry, options: MovementOptions): Movement {
-  const readValue = (cell: AmountCell | null): number => (cell ? getValue(cell, options.decimalMark) : 0);
+  const readValue = (cell: AmountCell | null): number =>
+    cell ? getValue(cell, options.decimalMark) : 0;
   const { amount, fee, balance } = entry.money;
   const debit = readValue(entry.money.debit);
   const credit = readValue(entry.money.credit);
@@ -51,17 +52,25 @@ function readMovement(entry: Entry, options: MovementOptions): Movement {
   };
 }
 
-function getBalanceChange({ value, fee, balance }: Movement, earlier: Movement | undefined): number {
+function getBalanceChange(
+  { value, fee, balance }: Movement,
+  earlier: Movement | undefined,
+): number {
   if (balance === null || earlier?.balance == null) return 0;
   const change = balance - earlier.balance;
   const difference = Math.abs(Math.abs(change) - Math.abs(value));
   return difference === 0 || difference === Math.abs(fee) ? change : 0;
 }
 
-export function* readMovements(entries: readonly Entry[], options: MovementOptions): Steps<Movement[]> {
+export function* readMovements(
+  entries: readonly Entry[],
+  options: MovementOptions,
+): Steps<Movement[]> {
   const movements = yield* mapInSteps(entries, (entry) => readMovement(entry, options));
   const listChanges = (offset: number): Steps<number[]> =>
-    mapInSteps(movements, (movement, index) => getBalanceChange(movement, movements[index + offset]));
+    mapInSteps(movements, (movement, index) =>
+      getBalanceChange(movement, movements[index + offset]),
+    );
   const oldestFirst = yield* listChanges(-1);
   const newestFirst = yield* listChanges(1);
   // Rows of equal amounts fit their balances in both orders, and then the dates decide.

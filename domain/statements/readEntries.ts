@@ -7,7 +7,14 @@ import { scoreHeader } from './csv/headerNames';
 import type { SkipReason } from './reasons';
 import type { SkippedRecord } from './statement';
 import { forEachInSteps, type Steps } from './steps';
-import { type ColumnIndexes, getCell, StatementError, type Table, type TableRecord } from './table';
+import {
+  type ColumnIndexes,
+  type ColumnRole,
+  getCell,
+  StatementError,
+  type Table,
+  type TableRecord,
+} from './table';
 
 export const MONEY_ROLES = ['amount', 'debit', 'credit', 'fee', 'balance'] as const;
 type MoneyCells = Record<(typeof MONEY_ROLES)[number], AmountCell | null>;
@@ -61,7 +68,11 @@ function classifyUndated(record: TableRecord, columns: ColumnIndexes): SkipReaso
   return findStatusReason(dateCell) ?? (isTotal ? 'balance' : 'badDate');
 }
 
-function readDated(record: TableRecord, table: Table, columns: ColumnIndexes): MoneyCells | SkipReason {
+function readDated(
+  record: TableRecord,
+  table: Table,
+  columns: ColumnIndexes,
+): MoneyCells | SkipReason {
   if (table.format === 'csv' && isBalanceLine(record)) return 'balance';
   if (hasExtraCells(record, table)) return 'extraCells';
   if (/^neutral$/i.test(getCell(record, columns.direction))) return 'conversion';
@@ -71,9 +82,16 @@ function readDated(record: TableRecord, table: Table, columns: ColumnIndexes): M
   return cells.some((cell) => cell && getValue(cell) !== 0) ? money : 'zero';
 }
 
-function isContinuation({ cells }: TableRecord, columns: ColumnIndexes): boolean {
-  const textIndexes = [columns.payee, columns.description, columns.note];
-  return cells.every((cell, index) => cell === '' || textIndexes.includes(index));
+/** The text of a record that has no date and no amount. Empty for any other record. */
+function readContinuation(record: TableRecord, columns: ColumnIndexes): string {
+  const joinCells = (roles: readonly ColumnRole[]): string =>
+    roles
+      .map((role) => getCell(record, columns[role]))
+      .join(' ')
+      .trim();
+  return joinCells(['date', ...MONEY_ROLES]) === ''
+    ? joinCells(['payee', 'description', 'note'])
+    : '';
 }
 
 function isOtherHeader({ cells }: TableRecord, { header }: Table): boolean {
@@ -83,10 +101,13 @@ function isOtherHeader({ cells }: TableRecord, { header }: Table): boolean {
 /** "Total" is also a merchant, so a dated row is a total only if it equals the sum of the others. */
 function endsWithTotal(entries: readonly Entry[]): boolean {
   const last = entries.at(-1);
-  if (entries.length < 3 || !last?.record.cells.some((cell) => TOTAL_LINE.test(toWords(cell)))) return false;
+  if (entries.length < 3 || !last?.record.cells.some((cell) => TOTAL_LINE.test(toWords(cell))))
+    return false;
   return (['amount', 'debit', 'credit'] as const).every((role) => {
     const readValue = ({ money }: Entry): number => (money[role] ? getValue(money[role]) : 0);
-    return entries.slice(0, -1).reduce((sum, entry) => sum + readValue(entry), 0) === readValue(last);
+    return (
+      entries.slice(0, -1).reduce((sum, entry) => sum + readValue(entry), 0) === readValue(last)
+    );
   });
 }
 
@@ -96,7 +117,10 @@ export function* readEntries(
   columns: ColumnIndexes,
 ): Steps<{ entries: Entry[]; skipped: SkippedRecord[] }> {
   const entries: Entry[] = [];
-  const skipped = table.titleRecords.map((record): SkippedRecord => ({ record, reason: 'heading' }));
+  const skipped = table.titleRecords.map((record): SkippedRecord => ({
+    record,
+    reason: 'heading',
+  }));
   const datesByCell = new Map<string, DateReadings>();
   let previousEntry: Entry | null = null;
   let otherHeader: TableRecord | null = null;
@@ -123,8 +147,8 @@ export function* readEntries(
       if (typeof money === 'string') return skipRecord(record, money);
       previousEntry = { record, dates, money, continuation: '' };
       entries.push(previousEntry);
-    } else if (previousEntry && isContinuation(record, columns)) {
-      previousEntry.continuation += `\n${record.cells.join(' ').trim()}`;
+    } else if (previousEntry && readContinuation(record, columns)) {
+      previousEntry.continuation += `\n${readContinuation(record, columns)}`;
     } else {
       skipRecord(record, classifyUndated(record, columns));
     }

@@ -5,7 +5,16 @@ import { assertRowCount } from './limits';
 import type { Steps } from './steps';
 import { createFixedTable, StatementError, type Table, type TableRecord } from './table';
 
-const ROLES = ['date', 'amount', 'direction', 'currency', 'payee', 'note', 'type', 'account'] as const;
+const ROLES = [
+  'date',
+  'amount',
+  'direction',
+  'currency',
+  'payee',
+  'note',
+  'type',
+  'account',
+] as const;
 const CHUNK_LENGTH = 16 * 1024;
 
 /** The text of elements, by tag name. */

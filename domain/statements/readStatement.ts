@@ -24,12 +24,21 @@ function applyCorrections(detected: ColumnIndexes, roles: Layout['roles'] = {}):
 }
 
 /** The role without which no row can be read, if no column has it. */
-export function findMissingRole({ date, amount, debit, credit }: ColumnIndexes): 'date' | 'amount' | null {
+export function findMissingRole({
+  date,
+  amount,
+  debit,
+  credit,
+}: ColumnIndexes): 'date' | 'amount' | null {
   if (date === undefined) return 'date';
   return (amount ?? debit ?? credit) === undefined ? 'amount' : null;
 }
 
-function hasKnownSides({ header }: Table, { debit, credit }: ColumnIndexes, { roles }: Layout): boolean {
+function hasKnownSides(
+  { header }: Table,
+  { debit, credit }: ColumnIndexes,
+  { roles }: Layout,
+): boolean {
   return [debit, credit].some(
     (index) => index !== undefined && Boolean(roles?.[index] ?? findNamedRole(header[index] ?? '')),
   );
@@ -37,15 +46,10 @@ function hasKnownSides({ header }: Table, { debit, credit }: ColumnIndexes, { ro
 
 /**
  * Interprets a table as transactions.
- * @param layout The user's choices for this file, which override what is inferred from it.
- * @param remembered Earlier answers, which apply only where the file leaves a question open.
+ * @param layout The user's choices. They override what is inferred, unless the file rules them out.
  * @throws StatementError if the file contradicts itself.
  */
-export function* readStatement(
-  table: Table,
-  layout: Layout = {},
-  remembered: Conventions = {},
-): Steps<Statement> {
+export function* readStatement(table: Table, layout: Layout = {}): Steps<Statement> {
   const columns = applyCorrections(table.columns, layout.roles);
   const { entries, skipped } = yield* readEntries(table, columns);
   const questions: Question[] = [];
@@ -53,13 +57,9 @@ export function* readStatement(
   function resolveConvention<Topic extends keyof Conventions>(
     topic: Topic,
     finding: Finding<Conventions[Topic]>,
-    validValues?: readonly Conventions[Topic][],
   ): Conventions[Topic] {
-    if (finding.value === undefined) return undefined;
-    const isOpen = finding.examples.length > 0;
-    const answers: Conventions[Topic][] = [layout[topic], isOpen ? remembered[topic] : undefined];
-    const answer = answers.find((value) => value && (validValues?.includes(value) ?? true));
-    if (isOpen && !answer) {
+    const answer = finding.validValues.find((value) => value === layout[topic]);
+    if (finding.examples.length > 0 && !answer) {
       const examples = finding.examples.map(({ entry, cell }) => ({
         party: readRowText(entry, columns, false).party,
         cell,
@@ -70,10 +70,13 @@ export function* readStatement(
   }
 
   const dates = yield* findDateOrder(entries, columns.date);
-  const dateOrder = resolveConvention('dateOrder', dates, dates.validOrders);
+  const dateOrder = resolveConvention('dateOrder', dates);
   const getDate = ({ dates: readings }: Entry): Day => readings[dateOrder ?? 'YMD'] as Day;
-  const [firstDate = '', lastDate = ''] = [...entries.slice(0, 1), ...entries.slice(-1)].map(getDate);
-  const decimalMark = resolveConvention('decimalMark', yield* findDecimalMark(entries));
+  const [firstDate = '', lastDate = ''] = [...entries.slice(0, 1), ...entries.slice(-1)].map(
+    getDate,
+  );
+  const marks = yield* findDecimalMark(entries, table.format);
+  const decimalMark = resolveConvention('decimalMark', marks);
   const movements = yield* readMovements(entries, {
     decimalMark,
     directionIndex: columns.direction,
@@ -110,6 +113,19 @@ export function* readStatement(
   });
 
   const conventions = { dateOrder, decimalMark, signConvention };
-  const dateOrders = dates.validOrders;
-  return { table, columns, rows, skipped, questions, conventions, dateOrders, currencyCandidates };
+  const validConventions = {
+    dateOrder: dates.validValues,
+    decimalMark: marks.validValues,
+    signConvention: signs.validValues,
+  };
+  return {
+    table,
+    columns,
+    rows,
+    skipped,
+    questions,
+    conventions,
+    validConventions,
+    currencyCandidates,
+  };
 }

@@ -5,11 +5,16 @@ import { type ColumnIndexes, getCell } from './table';
 
 const MAX_GENERIC_LENGTH = 24;
 /** Text that names a kind of payment or an account number, and not the other party. */
-const GENERIC_TEXT = matchWhole(`((debit|credit|card|pos|visa|purchase|payment|transaction) ?)+, [ 0-9]+,
+const GENERIC_TEXT =
+  matchWhole(`((debit|credit|card|pos|visa|purchase|payment|transaction) ?)+, [ 0-9]+,
   uberweisung, lastschrift, kartenzahlung, gutschrift, paiement par carte, prelevement, zakup przy uzyciu karty`);
 
 function isSpecific(line: string): boolean {
-  return line.length > MAX_GENERIC_LENGTH || /[^\0-\u024f]/.test(line) || !GENERIC_TEXT.test(toWords(line));
+  return (
+    line.length > MAX_GENERIC_LENGTH ||
+    /[^\0-\u024f]/.test(line) ||
+    !GENERIC_TEXT.test(toWords(line))
+  );
 }
 
 /** The party is the first specific line of the row's text columns. The others are its details. */

@@ -4,7 +4,8 @@ import type { DateOrder } from './cells/dates';
 import type { SkipReason } from './reasons';
 import type { ColumnIndexes, ColumnRole, Table, TableRecord } from './table';
 
-export type SpendingSign = 'positive' | 'negative';
+export const SPENDING_SIGNS = ['negative', 'positive'] as const;
+export type SpendingSign = (typeof SPENDING_SIGNS)[number];
 
 /** What holds for a whole file, and what the user is asked if the file cannot settle it. */
 export interface Conventions {
@@ -59,8 +60,8 @@ export interface Statement {
   questions: readonly Question[];
   /** Those that were applied. One that makes no difference to this file is absent. */
   conventions: Conventions;
-  /** The orders in which all of the dates can be read. */
-  dateOrders: readonly DateOrder[];
+  /** The values of each convention that the file does not rule out. */
+  validConventions: { [Topic in keyof Conventions]-?: readonly NonNullable<Conventions[Topic]>[] };
   /** What a shared symbol in the amounts, such as `$`, could stand for. */
   currencyCandidates: readonly string[];
 }

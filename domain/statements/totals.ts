@@ -15,7 +15,14 @@ export function sumRows<Row extends { date: Day }>(
   rows: readonly Row[],
   getSignedMinor: (row: Row) => number,
 ): Totals {
-  const totals: Totals = { outCount: 0, outMinor: 0, inCount: 0, inMinor: 0, firstDate: null, lastDate: null };
+  const totals: Totals = {
+    outCount: 0,
+    outMinor: 0,
+    inCount: 0,
+    inMinor: 0,
+    firstDate: null,
+    lastDate: null,
+  };
   for (const row of rows) {
     const signedMinor = getSignedMinor(row);
     if (signedMinor < 0) {

@@ -40,7 +40,12 @@ export function findCurrencies(symbolOrCode: string): readonly string[] {
   );
 }
 
-function readNumber(text: string, mark: DecimalMark, exponent: number, sign: number): number | null {
+function readNumber(
+  text: string,
+  mark: DecimalMark,
+  exponent: number,
+  sign: number,
+): number | null {
   const digits = readDecimalDigits(text, mark);
   const digitCount = AMOUNT_DIGITS + exponent;
   if (!digits || digitCount < 0) return null;

@@ -19,7 +19,8 @@ const LAST_TWO_DIGIT_YEAR = 69;
 const SPREADSHEET_EPOCH = '1899-12-30' as Day;
 const SERIAL_DATE = /^[2-5]\d{4}([.,]\d+)?$/;
 const COMPACT_DATE = /^(\d{8})(\d{4}(\d\d)?(\.\d+)?)?\s*(\[.*\])?$/;
-const TIME = /(t|,? (at )?|-)\d\d?:\d\d(:\d\d([.,]\d+)?)? ?([ap]m)? ?(z|utc|gmt|[a-z]{1,2}[esd]t)? ?([+-]\d\d(:?\d\d)?)?/;
+const TIME =
+  /(t|,? (at )?|-)\d\d?:\d\d(:\d\d([.,]\d+)?)? ?([ap]m)? ?(z|utc|gmt|[a-z]{1,2}[esd]t)? ?([+-]\d\d(:?\d\d)?)?/;
 const LEADING_WEEKDAY = /^[a-z]+\.?,? (?=\S+ \S+ \d{4}$|\d+[-/.]\d+[-/.]\d+$)/;
 const THREE_PARTS = /^(\d{1,4}|[a-z]+)[-/., ]+(\d\d?|[a-z]+)[-/.,' ]+(\d{1,4})\.?$/;
 const NO_READINGS: DateReadings = { DMY: null, MDY: null, YMD: null };

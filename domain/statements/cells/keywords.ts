@@ -4,7 +4,8 @@ import { matchWhole, matchWithin, toWords } from './words';
 /** The sign of a row's amount: -1 is money out, and 1 is money in. */
 export type Direction = -1 | 1;
 
-const OUT_FLAG = matchWhole(`d, dr, db, dbit, debit, debet, debito, out, outgoing, outflow, expenses?,
+const OUT_FLAG =
+  matchWhole(`d, dr, db, dbit, debit, debet, debito, out, outgoing, outflow, expenses?,
   withdrawal, s, soll, belastung, ausgabe, af, depense, cargo, gasto, addebito, uscita, dare,
   obciazenie, wydatek, uttag`);
 const IN_FLAG = matchWhole(`c, cr, crdt, credit, kredit, k, credito, in, incoming, inflow, income,
@@ -26,15 +27,18 @@ export const BALANCE_LINE = matchWhole(`
   (alter |neuer )?kontostand, (ancien |nouveau )?solde( initial| final)?( au[ 0-9]+)?,
   saldo( contabile)?( anterior| inicial| iniziale| finale?| poczatkowe| koncowe| do dia)?,
   (in|ut)gaende saldo`);
-export const TOTAL_LINE = matchWithin(`(sub)?total[esi]?, sum, summ[ae], gesamt, totaal, suma, razem,
+export const TOTAL_LINE =
+  matchWithin(`(sub)?total[esi]?, sum, summ[ae], gesamt, totaal, suma, razem,
   balance, saldo, solde, kontostand`);
 
 export const INCOME_WORDS = matchWithin(`salary, payroll, wages, pension, dividend, income,
   interest (applied|earned|paid), gehalt, lohn, salaire, nomina, stipendio, salaris, salario, lon,
   lonn, palkka, wynagrodzenie`);
-export const REFUND_WORDS = matchWithin(`refund(ed)?, return, reversal, chargeback, (ruck)?erstattung,
+export const REFUND_WORDS =
+  matchWithin(`refund(ed)?, return, reversal, chargeback, (ruck)?erstattung,
   retoure, remboursement, devolucion, reembolso, estorno, rimborso, terugbetaling, aterbetalning, zwrot`);
-export const PURCHASE_WORDS = matchWithin(`card payment to, purchase, sale, direct debit, contactless,
+export const PURCHASE_WORDS =
+  matchWithin(`card payment to, purchase, sale, direct debit, contactless,
   kartenzahlung, lastschrift, achat, prlv, compra, pagamento pos, betaalautomaat, kortkop, zakup`);
 
 export function readDirection(cell: string): Direction | null {

@@ -12,13 +12,19 @@ export function cleanCell(cell: string): string {
 /** The form that word lists match: lower case, no accents, and single spaces for punctuation. */
 export function toWords(text: string): string {
   const lowerCase = NON_PRINTABLE_ASCII.test(text)
-    ? normalizeText(text.normalize('NFKC')).replace(/ł/g, 'l').replace(/ø/g, 'o').replace(/æ/g, 'ae')
+    ? normalizeText(text.normalize('NFKC'))
+        .replace(/ł/g, 'l')
+        .replace(/ø/g, 'o')
+        .replace(/æ/g, 'ae')
     : text.toLowerCase();
   return lowerCase.replace(/[^a-z0-9]+/g, ' ').trim();
 }
 
 function joinAlternatives(list: string): string {
-  return list.trim().split(/\s*,\s*/).join('|');
+  return list
+    .trim()
+    .split(/\s*,\s*/)
+    .join('|');
 }
 
 /** Matches `toWords` text that equals an entry of `list`, which holds comma-separated patterns. */

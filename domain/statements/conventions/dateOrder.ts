@@ -33,9 +33,9 @@ function* selectOrderDependent(entries: readonly Entry[]): Steps<Entry[]> {
 export function* findDateOrder(
   allEntries: readonly Entry[],
   dateIndex: number | undefined,
-): Steps<Finding<DateOrder> & { validOrders: DateOrder[] }> {
+): Steps<Finding<DateOrder>> {
   const entries = yield* selectOrderDependent(allEntries);
-  if (entries.length === 0) return { value: undefined, examples: [], validOrders: [] };
+  if (entries.length === 0) return { value: undefined, examples: [], validValues: [] };
   const getDateCell = ({ record }: Entry): string => getCell(record, dateIndex);
   const findInvalid = (order: DateOrder): Entry | undefined =>
     entries.find(({ dates }) => dates[order] === null);
@@ -65,5 +65,5 @@ export function* findDateOrder(
     .filter(({ dates }) => validOrders.some((order) => dates[order] !== dates[value]))
     .slice(0, EXAMPLE_COUNT)
     .map((entry) => ({ entry, cell: getDateCell(entry) }));
-  return { value, examples, validOrders };
+  return { value, examples, validValues: validOrders };
 }

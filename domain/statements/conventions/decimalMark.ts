@@ -1,10 +1,14 @@
 import type { DecimalMark } from '../cells/amounts';
 import { type Entry, MONEY_ROLES } from '../readEntries';
 import { forEachInSteps, type Steps } from '../steps';
+import type { Table } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 
 /** Settles amounts such as `1.250` by the file's amounts that can be read in one way only. */
-export function* findDecimalMark(entries: readonly Entry[]): Steps<Finding<DecimalMark>> {
+export function* findDecimalMark(
+  entries: readonly Entry[],
+  format: Table['format'],
+): Steps<Finding<DecimalMark>> {
   const provenMarks = new Set<DecimalMark>();
   const examples: Finding<DecimalMark>['examples'] = [];
   yield* forEachInSteps(entries, (entry) => {
@@ -16,7 +20,10 @@ export function* findDecimalMark(entries: readonly Entry[]): Steps<Finding<Decim
       else if (examples.length < EXAMPLE_COUNT) examples.push({ entry, cell: cell.text });
     }
   });
-  if (examples.length === 0) return { value: undefined, examples };
+  if (examples.length === 0) return { value: undefined, validValues: [], examples };
+  if (format === 'export' && examples.every(({ cell }) => cell.includes('.'))) provenMarks.add('.');
   const [value = '.'] = provenMarks;
-  return { value, examples: provenMarks.size === 1 ? [] : examples };
+  return provenMarks.size === 1
+    ? { value, validValues: [value], examples: [] }
+    : { value, validValues: ['.', ','], examples };
 }

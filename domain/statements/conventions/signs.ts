@@ -1,13 +1,17 @@
 import { type Direction, INCOME_WORDS, PURCHASE_WORDS, REFUND_WORDS } from '../cells/keywords';
 import { matchWithin, toWords } from '../cells/words';
 import type { Movement } from '../movements';
-import type { SpendingSign } from '../statement';
+import { SPENDING_SIGNS, type SpendingSign } from '../statement';
 import { forEachInSteps, type Steps } from '../steps';
 import type { Table } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 
 const WORD_SAMPLE_COUNT = 200;
-const MONEY_IN_WORDS = [INCOME_WORDS, REFUND_WORDS, matchWithin('payment (received|thank), transfer from')];
+const MONEY_IN_WORDS = [
+  INCOME_WORDS,
+  REFUND_WORDS,
+  matchWithin('payment (received|thank), transfer from'),
+];
 
 export interface SignFinding extends Finding<SpendingSign> {
   /** Returns null if the file does not say which way the row's money moved. */
@@ -36,7 +40,13 @@ function applyConvention({ value }: Movement, convention: SpendingSign | undefin
 
 function* tallySigns(movements: readonly Movement[]): Steps<SignTally> {
   const tally: SignTally = {
-    flags: new Set(), outVote: 0, inVote: 0, valueVote: 0, hasNegative: false, balanceEffects: new Set(), balanceVote: 0,
+    flags: new Set(),
+    outVote: 0,
+    inVote: 0,
+    valueVote: 0,
+    hasNegative: false,
+    balanceEffects: new Set(),
+    balanceVote: 0,
   };
   yield* forEachInSteps(movements, ({ value, flag, balanceChange }) => {
     const sign = Math.sign(value);
@@ -96,18 +106,32 @@ function selectExamples(movements: readonly Movement[]): SignFinding['examples']
 }
 
 /** Finds how the file tells money out from money in. */
-export function* findSigns(movements: readonly Movement[], format: Table['format']): Steps<SignFinding> {
+export function* findSigns(
+  movements: readonly Movement[],
+  format: Table['format'],
+): Steps<SignFinding> {
   const tally = yield* tallySigns(movements);
   // OFX and QIF define spending as negative. Only positive debits show that a bank ignores that.
   if (format !== 'csv' && tally.outVote <= 0) {
-    return { value: 'negative', examples: [], getDirection: applyConvention };
+    return {
+      value: 'negative',
+      validValues: SPENDING_SIGNS,
+      examples: [],
+      getDirection: applyConvention,
+    };
   }
   if (tally.flags.size > 0) {
-    return { value: undefined, examples: [], getDirection: (row) => getFlaggedDirection(row, tally) };
+    return {
+      value: undefined,
+      validValues: [],
+      examples: [],
+      getDirection: (row) => getFlaggedDirection(row, tally),
+    };
   }
   if (!tally.hasNegative && tally.balanceEffects.size === 2) {
     return {
       value: undefined,
+      validValues: [],
       examples: [],
       getDirection: ({ balanceChange }) => (balanceChange ? toDirection(balanceChange) : null),
     };
@@ -115,6 +139,7 @@ export function* findSigns(movements: readonly Movement[], format: Table['format
   const convention = inferConvention(movements, tally);
   return {
     value: convention ?? (tally.valueVote > 0 ? 'positive' : 'negative'),
+    validValues: SPENDING_SIGNS,
     examples: convention ? [] : selectExamples(movements),
     getDirection: applyConvention,
   };

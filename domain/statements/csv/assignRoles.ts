@@ -1,10 +1,21 @@
+import { ALL_TIME } from '../../calendar/day';
+import { compareStrings } from '../../text/text';
+import { readDate } from '../cells/dates';
 import { type ColumnIndexes, type ColumnRole, findRole } from '../table';
 import { inferMoneyColumns } from './inferMoneyColumns';
 import type { ColumnProfile } from './profileColumns';
 
 type Profiles = readonly ColumnProfile[];
 
-const TEXT_ROLES = ['payee', 'payer', 'description', 'note', 'category', 'type', 'account'] as const;
+const TEXT_ROLES = [
+  'payee',
+  'payer',
+  'description',
+  'note',
+  'category',
+  'type',
+  'account',
+] as const;
 
 /** The index of the column with the highest priority. Of equals, the first non-empty one wins. */
 function selectIndex(candidates: Profiles): number | undefined {
@@ -36,6 +47,18 @@ function assignMoneyRoles(profiles: Profiles): ColumnIndexes {
   return { ...inferred, fee: extras.fee, balance: extras.balance ?? inferred.balance };
 }
 
+/** A purchase precedes its booking, so of two unnamed date columns the earlier one is taken. */
+function findDateIndex(profiles: Profiles): number | undefined {
+  const dates = profiles.filter(({ content }) => content === 'date');
+  if (dates.some(({ isNamed }) => isNamed)) return selectIndex(dates);
+  const joinDays = ({ cells }: ColumnProfile): string =>
+    cells
+      .map(readDate)
+      .map(({ DMY, MDY }) => DMY ?? MDY ?? ALL_TIME.end)
+      .join();
+  return selectIndex(dates.sort((left, right) => compareStrings(joinDays(left), joinDays(right))));
+}
+
 /** The currency column nearest to the amount, unless it describes a foreign amount. */
 function findCurrencyIndex(profiles: Profiles, amountIndex: number): number | undefined {
   const currencies = profiles.filter(({ content }) => content === 'currency');
@@ -59,7 +82,7 @@ export function assignRoles(profiles: Profiles): ColumnIndexes {
   const money = assignMoneyRoles(profiles);
   const columns: ColumnIndexes = {
     ...money,
-    date: findByContent('date'),
+    date: findDateIndex(profiles),
     direction: money.amount === undefined ? undefined : findByContent('direction'),
     currency: findCurrencyIndex(profiles, money.amount ?? money.debit ?? 0),
     status:

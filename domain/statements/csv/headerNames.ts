@@ -4,6 +4,7 @@ import { matchWhole, matchWithin, toWords } from '../cells/words';
 import type { ColumnRole } from '../table';
 
 const MAX_NAME_LENGTH = 60;
+const JOINED_SUFFIX = /\B(date|amount|balance|description|name|number)$/i;
 const OUT = `debits?, debet, debito, withdrawals?, outflows?, out, outgoings?, spent, expenses?, soll,
   belastung, ausgang, ausgaben?, af, cargos?, debe, gastos?, addebit[oi], uscite, dare, uttag, ut,
   haevet, obciazenia, wydatki`;
@@ -44,7 +45,8 @@ const ROLE_NAMES: readonly [ColumnRole, RegExp][] = [
 ]; // prettier-ignore
 
 /** Marks the lesser of two columns with one role, such as a value date. */
-export const SECONDARY_NAME = matchWithin(`value, valuta\\w*, wertstellung, valeur, valor, rente\\w+, post,
+export const SECONDARY_NAME =
+  matchWithin(`value, valuta\\w*, wertstellung, valeur, valor, rente\\w+, post,
   posted, posting, completed, finished, clearing, settle\\w+, ksiegowania, statement, due, net, tax,
   vat, group, reference, extended`);
 export const FOREIGN_NAME = matchWithin(`local, foreign, original\\w*, target, currency amount,
@@ -57,13 +59,20 @@ function isCurrencyWord(word: string): boolean {
 
 /** The currency in a name such as `Amount (EUR)` or `Betrag in €`. */
 export function findNamedCurrencies(name: string): readonly string[] {
-  const words = name.replace(/\beuros?\b/i, 'EUR').split(/[\s()[\]_]+/).filter(Boolean);
+  const words = name
+    .normalize('NFKC')
+    .replace(/\beuros?\b/i, 'EUR')
+    .split(/[\s()[\]_]+/)
+    .filter(Boolean);
   return findCurrencies(words.findLast(isCurrencyWord) ?? '');
 }
 
 /** `RunningBalance` → `running balance`; `Amount in EUR` → `amount`. */
 export function normalizeName(name: string): string {
-  const spaced = name.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/ in [€£$]/i, '');
+  const spaced = name
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(JOINED_SUFFIX, ' $&')
+    .replace(/ in [€£$]/i, '');
   return toWords(spaced).replace(/(?: in)? ([a-z]{3})$/, (suffix, code: string) =>
     isCurrencyWord(code) ? '' : suffix,
   );
@@ -79,6 +88,8 @@ export function findNamedRole(name: string): ColumnRole | null {
 /** The number of roles that `cells` name, or 0 unless a date and an amount are among them. */
 export function scoreHeader(cells: readonly string[]): number {
   const roles = new Set(cells.flatMap((cell) => findNamedRole(cell) ?? []));
-  const hasAmount = (['amount', 'debit', 'credit', 'direction'] as const).some((role) => roles.has(role));
+  const hasAmount = (['amount', 'debit', 'credit', 'direction'] as const).some((role) =>
+    roles.has(role),
+  );
   return roles.has('date') && hasAmount ? roles.size : 0;
 }

@@ -3,13 +3,20 @@ import { hasReading, isDateCell, readDate } from '../cells/dates';
 import { readDirection, readStatus } from '../cells/keywords';
 import type { Steps } from '../steps';
 import { type ColumnRole, getCell, type TableRecord } from '../table';
-import { findNamedRole, FOREIGN_NAME, normalizeName, PRIMARY_NAME, SECONDARY_NAME } from './headerNames';
+import {
+  findNamedRole,
+  FOREIGN_NAME,
+  normalizeName,
+  PRIMARY_NAME,
+  SECONDARY_NAME,
+} from './headerNames';
 
 type Content = 'empty' | 'date' | 'number' | 'direction' | 'currency' | 'status' | 'text';
 
 /** What a column's name and a sample of its cells say about it. */
 export interface ColumnProfile {
   index: number;
+  isNamed: boolean;
   namedRole: ColumnRole | null;
   /** Of columns that fit one role, the one with the highest priority takes it. */
   priority: number;
@@ -59,9 +66,10 @@ export function* profileColumns(
     const cells = sample.map((record) => getCell(record, index));
     profiles.push({
       index,
+      isNamed: name !== '',
       namedRole,
       priority: Number(PRIMARY_NAME.test(words)) - Number(isForeign || SECONDARY_NAME.test(words)),
- isForeign,
+      isForeign,
       content: classifyContent(cells, namedRole),
       cells,
       distinctCount: new Set(cells.filter(Boolean)).size,

@@ -11,17 +11,19 @@ import { selectRegularRows, splitRecords } from './splitRecords';
 
 const MAX_TITLE_RECORD_COUNT = 60;
 const SAMPLE_RECORD_COUNT = 150;
+/** A summary above the table can name a date and a total, but seldom a third role. */
+const CONCLUSIVE_HEADER_SCORE = 3;
 
 function hasValues(cells: readonly string[]): boolean {
   return cells.some((cell) => readAmount(cell) !== null || isDateCell(cell));
 }
 
-/** The index of the record that names the most roles, or else of the text above the first row. */
+/** The index of the record that names the columns, or else of the text above the first row. */
 function findHeaderIndex(records: readonly TableRecord[]): number {
   const rows = records.slice(0, MAX_TITLE_RECORD_COUNT).map(({ cells }) => cells);
   const scores = rows.map((cells) => (hasValues(cells) ? 0 : scoreHeader(cells)));
-  const bestScore = Math.max(...scores);
-  if (bestScore > 0) return scores.indexOf(bestScore);
+  const requiredScore = Math.min(Math.max(...scores), CONCLUSIVE_HEADER_SCORE);
+  if (requiredScore > 0) return scores.findIndex((score) => score >= requiredScore);
 
   const [firstRow] = selectRegularRows(rows);
   if (!firstRow) {
@@ -67,5 +69,12 @@ export function* readCsv(text: string): Steps<Table> {
     selectRegularRows(sample.map(({ cells }) => cells))[0]?.length ?? 0,
     profiles.findLastIndex(({ index }) => header[index] || findRole(columns, index)) + 1,
   );
-  return { format: exportRoles ? 'export' : 'csv', header, columnCount, columns, titleRecords, records };
+  return {
+    format: exportRoles ? 'export' : 'csv',
+    header,
+    columnCount,
+    columns,
+    titleRecords,
+    records,
+  };
 }

@@ -26,7 +26,10 @@ export function selectRegularRows(rows: readonly (readonly string[])[]): (readon
 
 /** Papa Parse guesses from cell counts alone, which title rows and decimal commas mislead. */
 function* findDelimiter(text: string): Steps<string | undefined> {
-  let best: { delimiter?: string; rowCount: number; cellCount: number } = { rowCount: 0, cellCount: 0 };
+  let best: { delimiter?: string; rowCount: number; cellCount: number } = {
+    rowCount: 0,
+    cellCount: 0,
+  };
   for (const delimiter of DELIMITERS) {
     const options = { delimiter, preview: SAMPLE_RECORD_COUNT };
     const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), options);
@@ -41,7 +44,10 @@ function* findDelimiter(text: string): Steps<string | undefined> {
 }
 
 /** A stray quotation mark makes one cell of the rows after it, which would then go missing. */
-function assertBalancedQuotes({ data, errors }: Papa.ParseResult<string[]>, rowOffset: number): void {
+function assertBalancedQuotes(
+  { data, errors }: Papa.ParseResult<string[]>,
+  rowOffset: number,
+): void {
   for (const { type, row = 0 } of errors) {
     if (type === 'Quotes' && data[row]?.some((cell) => cell.trim().includes('\n'))) {
       throw new StatementError(

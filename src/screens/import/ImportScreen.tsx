@@ -22,7 +22,7 @@ export function ImportScreen(): ReactNode {
       title: 'Leave without importing?',
       message: 'Your ticks and changes to these rows will be lost.',
       confirmLabel: 'Leave',
-      isDestructive: true,
+      icon: 'arrow-left',
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });

@@ -10,7 +10,13 @@ import { StatRow, StatTile } from '@/components/layout/StatTile';
 import { useUser } from '@/data/ledger';
 
 /** `children` is a second `StatTile`, beside the money in. */
-export function TotalsPanel({ totals, children }: { totals: Totals; children?: ReactNode }): ReactNode {
+export function TotalsPanel({
+  totals,
+  children,
+}: {
+  totals: Totals;
+  children?: ReactNode;
+}): ReactNode {
   const user = useUser();
   const { firstDate: start, lastDate: end } = totals;
   return (
@@ -18,7 +24,10 @@ export function TotalsPanel({ totals, children }: { totals: Totals; children?: R
       <HeadlineTile
         label="Money out"
         value={formatMoney(totals.outMinor, user)}
-        caption={joinFacts(formatCount(totals.outCount, 'expense'), start && end && formatDayRange({ start, end }))}
+        caption={joinFacts(
+          formatCount(totals.outCount, 'expense'),
+          start && end && formatDayRange({ start, end }),
+        )}
       />
       <StatRow>
         <StatTile

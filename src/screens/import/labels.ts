@@ -41,11 +41,12 @@ export const CONVENTION_QUESTIONS: Record<Topic, string> = {
   signConvention: 'Which rows are spending?',
 };
 
-export function listConventionOptions(statement: Statement, topic: Topic): Option<ConventionValue>[] {
-  const valuesByTopic: Record<Topic, readonly ConventionValue[]> = {
-    dateOrder: statement.dateOrders,
-    decimalMark: ['.', ','],
-    signConvention: ['negative', 'positive'],
-  };
-  return valuesByTopic[topic].map((value) => ({ value, label: CONVENTION_LABELS[value] }));
+export function listConventionOptions(
+  statement: Statement,
+  topic: Topic,
+): Option<ConventionValue>[] {
+  return statement.validConventions[topic].map((value) => ({
+    value,
+    label: CONVENTION_LABELS[value],
+  }));
 }

@@ -1,5 +1,10 @@
 import { buildImportChanges } from '@waypurse/domain/imports/changes';
-import { type Choices, type Draft, prepareDraft, type StatementFile } from '@waypurse/domain/imports/draft';
+import {
+  type Choices,
+  type Draft,
+  prepareDraft,
+  type StatementFile,
+} from '@waypurse/domain/imports/draft';
 import type { ImportPlan } from '@waypurse/domain/imports/plan';
 import { type Edits, NO_EDITS, sumIncludedRows } from '@waypurse/domain/imports/review';
 import { assertByteCount } from '@waypurse/domain/statements/limits';
@@ -82,7 +87,10 @@ export function useImportFlow(): ImportFlow {
 
   async function showDraft(file: StatementFile, choices: Choices): Promise<void> {
     setActivity({ label: 'Checking the rows' });
-    setStage({ name: 'draft', draft: await runInSlices(prepareDraft(ledger, file, choices, today)) });
+    setStage({
+      name: 'draft',
+      draft: await runInSlices(prepareDraft(ledger, file, choices, today)),
+    });
   }
 
   async function openFile(): Promise<void> {
@@ -98,8 +106,10 @@ export function useImportFlow(): ImportFlow {
   async function commitDraft(draft: Draft, plan: ImportPlan): Promise<void> {
     const showProgress = (progress: number): void => setActivity({ label: 'Importing', progress });
     showProgress(0);
-    const importId = cryptography.createUuid();
-    const changes = await runInSlices(buildImportChanges(ledger, { ...draft, plan }, edits, importId));
+    const importId = cryptography.createId();
+    const changes = await runInSlices(
+      buildImportChanges(ledger, { ...draft, plan }, edits, importId),
+    );
     await commitJob(`Import ${draft.file.name}`, changes, showProgress);
     haptics.play('success');
     setStage({ name: 'done', importId, totals: sumIncludedRows(plan, edits) });

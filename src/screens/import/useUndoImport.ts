@@ -23,7 +23,6 @@ export function useUndoImport(importId: string): ImportUndo {
       title: 'Undo this import?',
       message: `The ${formatCount(rowCount, 'row')} that it added will be deleted, with any changes that you made since. You can import the file again.`,
       confirmLabel: 'Delete rows',
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     setIsUndoing(true);

@@ -38,7 +38,14 @@ interface PlannedRowItemProps {
   onEdit(update: (edits: Edits) => Edits): void;
 }
 
-export function PlannedRowItem({ row, isIncluded, kind, categoryId, newCategoryName, onEdit }: PlannedRowItemProps): ReactNode {
+export function PlannedRowItem({
+  row,
+  isIncluded,
+  kind,
+  categoryId,
+  newCategoryName,
+  onEdit,
+}: PlannedRowItemProps): ReactNode {
   const styles = useStyles();
   const categoryName = useRow('categories', categoryId)?.name ?? newCategoryName;
   const title = row.merchant ?? 'No merchant';
@@ -61,12 +68,22 @@ export function PlannedRowItem({ row, isIncluded, kind, categoryId, newCategoryN
       <View style={styles.details}>
         <ListRow
           title={title}
-          subtitle={joinFacts(day, kind === 'refund' && 'Refund', kind === 'income' ? 'Income' : categoryName)}
+          subtitle={joinFacts(
+            day,
+            kind === 'refund' && 'Refund',
+            kind === 'income' ? 'Income' : categoryName,
+          )}
           trailing={<Money amountMinor={row.amountMinor} isInflow={kind !== 'expense'} />}
           onPress={() => openSheet(RowSheet, { row, initial: { kind, categoryId }, onEdit })}
         >
-          {row.doubt !== null && <Text variant="caption" color="warning">{describeDoubt(row.doubt)}</Text>}
-          {row.doubt === null && !isIncluded && <Text variant="caption">You unticked this row</Text>}
+          {row.doubt !== null && (
+            <Text variant="caption" color="warning">
+              {describeDoubt(row.doubt)}
+            </Text>
+          )}
+          {row.doubt === null && !isIncluded && (
+            <Text variant="caption">You unticked this row</Text>
+          )}
         </ListRow>
       </View>
     </Card>

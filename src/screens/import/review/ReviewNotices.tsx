@@ -30,16 +30,27 @@ export function ReviewNotices({ flow, draft, plan, onShowLeftOut }: ReviewNotice
   const { dateOrder } = statement.conventions;
   const problemCount = plan.omitted.filter(isProblem).length;
   const duplicateCount = plan.omitted.filter(({ reason }) => reason === 'duplicate').length;
-  const onChange = (change: Partial<Choices>): void => flow.applyChoices(file, { ...choices, ...change });
+  const onChange = (change: Partial<Choices>): void =>
+    flow.applyChoices(file, { ...choices, ...change });
 
   return (
     <Stack gap="sm">
       <CardRow
         title="How this file is read"
-        subtitle={joinFacts(choices.accountName, dateOrder && CONVENTION_LABELS[dateOrder], statement.rows[0]?.currency === null && draft.currency)}
+        subtitle={joinFacts(
+          choices.accountName,
+          dateOrder && CONVENTION_LABELS[dateOrder],
+          statement.rows[0]?.currency === null && draft.currency,
+        )}
         leading={<IconTile icon="tune-variant" size="sm" />}
         hasChevron
-        onPress={() => openSheet(FileSettingsSheet, { draft, onChange, onChangeAccount: () => flow.changeAccount(draft) })}
+        onPress={() =>
+          openSheet(FileSettingsSheet, {
+            draft,
+            onChange,
+            onChangeAccount: () => flow.changeAccount(draft),
+          })
+        }
       />
       {[...plan.foreignRowCounts]
         .filter(([currency]) => !rates?.[currency])
@@ -48,7 +59,10 @@ export function ReviewNotices({ flow, draft, plan, onShowLeftOut }: ReviewNotice
             key={currency}
             tone="warning"
             message={`${formatCount(rowCount, 'row')} in ${currency} can’t be imported without a rate.`}
-            action={{ label: `Set ${currency} rate`, onPress: () => openSheet(RateSheet, { currency, rates, onChange }) }}
+            action={{
+              label: `Set ${currency} rate`,
+              onPress: () => openSheet(RateSheet, { currency, rates, onChange }),
+            }}
           />
         ))}
       {problemCount > 0 && (
@@ -58,7 +72,12 @@ export function ReviewNotices({ flow, draft, plan, onShowLeftOut }: ReviewNotice
           action={{ label: 'See why', onPress: onShowLeftOut }}
         />
       )}
-      {duplicateCount > 0 && <Banner tone="brand" message={`${formatCount(duplicateCount, 'row is', 'rows are')} already in Waypurse and won’t be added again.`} />}
+      {duplicateCount > 0 && (
+        <Banner
+          tone="brand"
+          message={`${formatCount(duplicateCount, 'row is', 'rows are')} already in Waypurse and won’t be added again.`}
+        />
+      )}
     </Stack>
   );
 }

@@ -1,7 +1,14 @@
 import type { Draft } from '@waypurse/domain/imports/draft';
 import { type ImportPlan, OMISSION_LABELS } from '@waypurse/domain/imports/plan';
 import {
-  getCategoryId, getKind, isIncluded, listReviewItems, type ReviewFilter, type ReviewItem, setIncluded, sumIncludedRows,
+  getCategoryId,
+  getKind,
+  isIncluded,
+  listReviewItems,
+  type ReviewFilter,
+  type ReviewItem,
+  setIncluded,
+  sumIncludedRows,
 } from '@waypurse/domain/imports/review';
 import { formatCount, formatInteger } from '@waypurse/domain/text/text';
 import { type ReactNode, useState } from 'react';
@@ -62,7 +69,13 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
   function renderItem(item: ReviewItem): ReactNode {
     if ('reason' in item) {
       const text = joinFacts(`Row ${item.record.rowNumber}`, ...item.record.cells);
-      return <CardRow title={OMISSION_LABELS[item.reason]} subtitle={text.slice(0, MAX_PREVIEW_LENGTH)} isMultiline />;
+      return (
+        <CardRow
+          title={OMISSION_LABELS[item.reason]}
+          subtitle={text.slice(0, MAX_PREVIEW_LENGTH)}
+          isMultiline
+        />
+      );
     }
     const categoryId = getCategoryId(item, edits);
     return (
@@ -84,7 +97,12 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
         subtitle={draft.file.name}
         panel={
           <TotalsPanel totals={totals}>
-            <StatTile label="Left out" value={formatInteger(leftOutCount)} caption={leftOutCount > 0 ? 'See why' : 'No rows'} onPress={showLeftOut} />
+            <StatTile
+              label="Left out"
+              value={formatInteger(leftOutCount)}
+              caption={leftOutCount > 0 ? 'See why' : 'No rows'}
+              onPress={showLeftOut}
+            />
           </TotalsPanel>
         }
         items={items.slice(0, itemCount)}
@@ -94,20 +112,46 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
         onEndReached={() => {
           if (itemCount < items.length) setItemCount(itemCount + PAGE_SIZE);
         }}
-        empty={<Text color="secondaryText" align="center">{EMPTY_MESSAGES[filter]}</Text>}
-        footer={plan.rows.length === 0 && <Button variant="text" label="Use another file" onPress={flow.restartFlow} />}
+        empty={
+          <Text color="secondaryText" align="center">
+            {EMPTY_MESSAGES[filter]}
+          </Text>
+        }
+        footer={
+          plan.rows.length === 0 && (
+            <Button variant="text" label="Use another file" onPress={flow.restartFlow} />
+          )
+        }
       >
         <ReviewNotices flow={flow} draft={draft} plan={plan} onShowLeftOut={showLeftOut} />
-        <SegmentedControl label="Rows to show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+        <SegmentedControl
+          label="Rows to show"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
         {items.length > 0 && (
           <Section
             variant="label"
             title={formatCount(items.length, 'row')}
-            action={filter !== 'leftOut' && <Button variant="text" isCompact label={hasTicks ? 'Untick all' : 'Tick all'} onPress={toggleAll} />}
+            action={
+              filter !== 'leftOut' && (
+                <Button
+                  variant="text"
+                  isCompact
+                  label={hasTicks ? 'Untick all' : 'Tick all'}
+                  onPress={toggleAll}
+                />
+              )
+            }
           />
         )}
       </PanelList>
-      <ImportBar rowCount={includedCount} failure={flow.failure} onImport={() => flow.saveDraft(draft, plan)} />
+      <ImportBar
+        rowCount={includedCount}
+        failure={flow.failure}
+        onImport={() => flow.saveDraft(draft, plan)}
+      />
     </Stack>
   );
 }

@@ -1,6 +1,11 @@
 import { diffRoles } from '@waypurse/domain/imports/draft';
 import type { Layout, Statement } from '@waypurse/domain/statements/statement';
-import { COLUMN_ROLES, type ColumnRole, findRole, listSampleCells } from '@waypurse/domain/statements/table';
+import {
+  COLUMN_ROLES,
+  type ColumnRole,
+  findRole,
+  listSampleCells,
+} from '@waypurse/domain/statements/table';
 import { type ReactNode, useState } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -27,9 +32,14 @@ interface ColumnsSheetProps {
   onChange(layout: Pick<Layout, 'roles'>): void;
 }
 
-export function ColumnsSheet({ statement: { table, columns }, onChange }: ColumnsSheetProps): ReactNode {
+export function ColumnsSheet({
+  statement: { table, columns },
+  onChange,
+}: ColumnsSheetProps): ReactNode {
   const { close } = useSheet();
-  const initialRoles = Array.from({ length: table.columnCount }, (_, index) => findRole(columns, index));
+  const initialRoles = Array.from({ length: table.columnCount }, (_, index) =>
+    findRole(columns, index),
+  );
   const [roles, setRoles] = useState(initialRoles);
   const getName = (index: number): string => table.header[index] || `Column ${index + 1}`;
 
@@ -58,10 +68,21 @@ export function ColumnsSheet({ statement: { table, columns }, onChange }: Column
             key={index}
             title={getName(index)}
             subtitle={joinFacts(...listSampleCells(table, index)) || 'Empty'}
-            trailing={role ? <Badge label={ROLE_LABELS[role]} /> : <Text variant="caption">{IGNORED_LABEL}</Text>}
+            trailing={
+              role ? (
+                <Badge label={ROLE_LABELS[role]} />
+              ) : (
+                <Text variant="caption">{IGNORED_LABEL}</Text>
+              )
+            }
             hasChevron
             onPress={() =>
-              openOptionSheet({ title: getName(index), options: ROLE_OPTIONS, value: role, onSelect: (selected) => assignRole(index, selected) })
+              openOptionSheet({
+                title: getName(index),
+                options: ROLE_OPTIONS,
+                value: role,
+                onSelect: (selected) => assignRole(index, selected),
+              })
             }
           />
         ))}

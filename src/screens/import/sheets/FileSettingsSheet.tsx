@@ -26,7 +26,11 @@ interface FileSettingsSheetProps {
 }
 
 /** Everything that was inferred, remembered or answered about the file, each open to correction. */
-export function FileSettingsSheet({ draft, onChange, onChangeAccount }: FileSettingsSheetProps): ReactNode {
+export function FileSettingsSheet({
+  draft,
+  onChange,
+  onChangeAccount,
+}: FileSettingsSheetProps): ReactNode {
   const { close } = useSheet();
   const { statement, choices, currency, plan } = draft;
   const { rates } = choices;
@@ -44,7 +48,12 @@ export function FileSettingsSheet({ draft, onChange, onChangeAccount }: FileSett
   return (
     <Sheet title="How this file is read">
       <RowGroup>
-        <SettingsRow icon="bank" title="Account" subtitle={choices.accountName} onPress={changeAccount} />
+        <SettingsRow
+          icon="bank"
+          title="Account"
+          subtitle={choices.accountName}
+          onPress={changeAccount}
+        />
         <SettingsRow
           icon="table-column"
           title="Columns"
@@ -61,7 +70,12 @@ export function FileSettingsSheet({ draft, onChange, onChangeAccount }: FileSett
               {...row}
               subtitle={CONVENTION_LABELS[value]}
               onPress={() =>
-                openOptionSheet({ title: CONVENTION_QUESTIONS[topic], options, value, onSelect: (answer) => applyChange({ [topic]: answer }) })
+                openOptionSheet({
+                  title: CONVENTION_QUESTIONS[topic],
+                  options,
+                  value,
+                  onSelect: (answer) => applyChange({ [topic]: answer }),
+                })
               }
             />
           );
@@ -72,7 +86,12 @@ export function FileSettingsSheet({ draft, onChange, onChangeAccount }: FileSett
             title="Currency"
             subtitle={currency}
             onPress={() =>
-              openOptionSheet({ title: 'Currency', options: listCurrencyOptions(currency), value: currency, onSelect: (code) => applyChange({ currency: code }) })
+              openOptionSheet({
+                title: 'Currency',
+                options: listCurrencyOptions(currency),
+                value: currency,
+                onSelect: (code) => applyChange({ currency: code }),
+              })
             }
           />
         )}

@@ -10,10 +10,10 @@ import type { TextCodec } from '@/components/forms/useTypedField';
 import { useUser } from '@/data/ledger';
 
 const rateSchema = object({ rate: field.exchangeRate });
-const rateCodec: TextCodec<string | null> = {
-  format: (rate) => rate ?? '',
+const rateCodec: TextCodec<string> = {
+  format: (rate) => rate,
   parse(text) {
-    const { rate = null, error } = parseRate(text);
+    const { rate = '', error } = parseRate(text);
     return { value: rate, error };
   },
 };
@@ -29,9 +29,9 @@ interface RateSheetProps {
 export function RateSheet({ currency, rates, onChange }: RateSheetProps): ReactNode {
   const homeCurrency = useUser().currency;
   const form = useForm({
-    initialValues: { rate: rates?.[currency] ?? null },
+    initialValues: { rate: rates?.[currency] ?? '' },
     validationSchema: rateSchema,
-    onSubmit: async (values) => onChange({ rates: { ...rates, [currency]: rateSchema.cast(values).rate } }),
+    onSubmit: async ({ rate }) => onChange({ rates: { ...rates, [currency]: rate } }),
   });
   return (
     <FormSheet title={`Rate for ${currency}`} form={form} submitLabel="Use this rate">

@@ -27,7 +27,8 @@ export function RowSheet({ row, initial, onEdit }: RowSheetProps): ReactNode {
     initialValues: initial,
     async onSubmit({ kind, categoryId }) {
       if (kind !== 'expense') onEdit((edits) => setInflowKind(edits, row, kind));
-      if (categoryId !== initial.categoryId) onEdit((edits) => setCategoryId(edits, row, categoryId));
+      if (categoryId !== initial.categoryId)
+        onEdit((edits) => setCategoryId(edits, row, categoryId));
     },
   });
   return (
@@ -36,13 +37,17 @@ export function RowSheet({ row, initial, onEdit }: RowSheetProps): ReactNode {
         <Text variant="label">{`Row ${row.record.rowNumber} of your file`}</Text>
         <Text>{joinFacts(...row.record.cells)}</Text>
       </Card>
-      {row.kind !== 'expense' && <ChoiceField name="kind" label="Import as" variant="segments" options={INFLOW_OPTIONS} />}
+      {row.kind !== 'expense' && (
+        <ChoiceField name="kind" label="Import as" variant="segments" options={INFLOW_OPTIONS} />
+      )}
       {form.values.kind !== 'income' && (
         <CategoryField
           name="categoryId"
           label="Category"
           variant="wrappedChips"
-          hint={row.merchant === null ? undefined : `For every row from ${row.merchant} in this file.`}
+          hint={
+            row.merchant === null ? undefined : `For every row from ${row.merchant} in this file.`
+          }
         />
       )}
     </FormSheet>

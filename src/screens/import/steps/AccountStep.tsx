@@ -26,12 +26,15 @@ interface AccountStepProps {
 
 export function AccountStep({ flow, file, choices }: AccountStepProps): ReactNode {
   const ledger = useLedger();
-  const names = new Set([...listImports(ledger).map(({ accountName }) => accountName), ...COMMON_NAMES]);
+  const names = new Set([
+    ...listImports(ledger).map(({ accountName }) => accountName),
+    ...COMMON_NAMES,
+  ]);
   const form = useForm({
     initialValues: { accountName: choices?.accountName ?? suggestAccountName(ledger, file.table) },
     validationSchema: accountSchema,
     async onSubmit(values) {
-      const { accountName } = accountSchema.cast(values);
+      const accountName = field.name.validateSync(values.accountName);
       // Another account has its own saved layout, so the earlier answers do not carry over.
       flow.applyChoices(file, accountName === choices?.accountName ? choices : { accountName });
     },
@@ -45,7 +48,12 @@ export function AccountStep({ flow, file, choices }: AccountStepProps): ReactNod
       explanation="Use the same name each time, and no row is added twice. Give each card its own name."
     >
       <FormContext value={form}>
-        <TextField name="accountName" label="Account name" enterKeyHint="next" onSubmitEditing={form.submit} />
+        <TextField
+          name="accountName"
+          label="Account name"
+          enterKeyHint="next"
+          onSubmitEditing={form.submit}
+        />
       </FormContext>
       <ChipGroup
         wrap

@@ -16,7 +16,11 @@ interface ConventionAnswersProps {
 }
 
 /** The file's own rows, and what the first of them means under each answer. */
-export function ConventionAnswers({ statement, question, onAnswer }: ConventionAnswersProps): ReactNode {
+export function ConventionAnswers({
+  statement,
+  question,
+  onAnswer,
+}: ConventionAnswersProps): ReactNode {
   const { topic, examples } = question;
   const firstCell = examples[0]?.cell ?? '';
   return (

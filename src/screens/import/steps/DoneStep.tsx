@@ -40,7 +40,12 @@ export function DoneStep({ flow, importId, totals }: DoneStepProps): ReactNode {
         action={{ label: 'See expenses', onPress: showExpenses }}
         secondaryAction={{ label: 'Import another file', onPress: flow.restartFlow }}
       />
-      <Button variant="destructive" label="Undo this import" isBusy={isUndoing} onPress={undoAndRestart} />
+      <Button
+        variant="destructive"
+        label="Undo this import"
+        isBusy={isUndoing}
+        onPress={undoAndRestart}
+      />
     </PanelScreen>
   );
 }

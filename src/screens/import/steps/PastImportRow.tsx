@@ -19,10 +19,21 @@ export function PastImportRow({ pastImport }: { pastImport: StatementImport }): 
   return (
     <ListRow
       title={fileName}
-      subtitle={joinFacts(formatCount(rowCount, 'row'), formatDay(getLocalDay(createdAt), today), accountName)}
+      subtitle={joinFacts(
+        formatCount(rowCount, 'row'),
+        formatDay(getLocalDay(createdAt), today),
+        accountName,
+      )}
       marker={<PendingIcon table="imports" id={id} />}
       trailing={
-        <Button variant="text" isCompact label="Undo" accessibleName={`Undo ${fileName}`} isBusy={isUndoing} onPress={undoImport} />
+        <Button
+          variant="text"
+          isCompact
+          label="Undo"
+          accessibleName={`Undo ${fileName}`}
+          isBusy={isUndoing}
+          onPress={undoImport}
+        />
       }
     />
   );

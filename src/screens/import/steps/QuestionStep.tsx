@@ -28,14 +28,25 @@ export function QuestionStep({ flow, draft }: { flow: ImportFlow; draft: Draft }
 
   if (missingRole) {
     return (
-      <StepScreen {...screen} question={`Which column has the ${missingRole}?`} explanation="The file doesn’t make it clear. Waypurse remembers your answer for this account.">
-        <Button label="Choose columns" onPress={() => openSheet(ColumnsSheet, { statement, onChange: applyAnswer })} />
+      <StepScreen
+        {...screen}
+        question={`Which column has the ${missingRole}?`}
+        explanation="The file doesn’t make it clear. Waypurse remembers your answer for this account."
+      >
+        <Button
+          label="Choose columns"
+          onPress={() => openSheet(ColumnsSheet, { statement, onChange: applyAnswer })}
+        />
       </StepScreen>
     );
   }
   if (question) {
     return (
-      <StepScreen {...screen} question={CONVENTION_QUESTIONS[question.topic]} explanation="These rows from your file can be read in more than one way.">
+      <StepScreen
+        {...screen}
+        question={CONVENTION_QUESTIONS[question.topic]}
+        explanation="These rows from your file can be read in more than one way."
+      >
         <ConventionAnswers statement={statement} question={question} onAnswer={applyAnswer} />
       </StepScreen>
     );
@@ -44,14 +55,28 @@ export function QuestionStep({ flow, draft }: { flow: ImportFlow; draft: Draft }
   const options = listCurrencyOptions(null);
   const selectCurrency = (currency: string): void => applyAnswer({ currency });
   return (
-    <StepScreen {...screen} question="Which currency is this file in?" explanation="Its amounts have a symbol that several currencies share.">
+    <StepScreen
+      {...screen}
+      question="Which currency is this file in?"
+      explanation="Its amounts have a symbol that several currencies share."
+    >
       <RowGroup>
         {options
           .filter(({ value }) => statement.currencyCandidates.includes(value))
           .map(({ value, label, caption }) => (
-            <ListRow key={value} title={label} subtitle={caption} hasChevron onPress={() => selectCurrency(value)} />
+            <ListRow
+              key={value}
+              title={label}
+              subtitle={caption}
+              hasChevron
+              onPress={() => selectCurrency(value)}
+            />
           ))}
-        <ListRow title="Another currency" hasChevron onPress={() => openOptionSheet({ title: 'Currency', options, onSelect: selectCurrency })} />
+        <ListRow
+          title="Another currency"
+          hasChevron
+          onPress={() => openOptionSheet({ title: 'Currency', options, onSelect: selectCurrency })}
+        />
       </RowGroup>
     </StepScreen>
   );

@@ -15,7 +15,9 @@ export function StartStep({ flow }: { flow: ImportFlow }): ReactNode {
   const pastImports = listImports(useLedger());
   return (
     <PanelScreen title="Import">
-      {flow.failure !== null && <Banner tone="negative" title="That file can’t be imported" message={flow.failure} />}
+      {flow.failure !== null && (
+        <Banner tone="negative" title="That file can’t be imported" message={flow.failure} />
+      )}
       <EmptyState
         icon="bank-transfer-in"
         title="Bring your history in"

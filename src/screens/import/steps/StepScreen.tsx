@@ -16,7 +16,13 @@ interface StepScreenProps {
 }
 
 /** One question about the chosen file. */
-export function StepScreen({ flow, fileName, question, explanation, children }: StepScreenProps): ReactNode {
+export function StepScreen({
+  flow,
+  fileName,
+  question,
+  explanation,
+  children,
+}: StepScreenProps): ReactNode {
   return (
     <PanelScreen title="Import" subtitle={fileName}>
       {flow.failure !== null && <Banner tone="negative" message={flow.failure} />}
