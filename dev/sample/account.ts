@@ -5,11 +5,12 @@ import { createAccountApi, createAuthApi, createSyncApi } from '@/api/httpBacken
 import { createHttpTransport, type Transport } from '@/api/transport';
 
 import { buildSample } from './buildSample';
+import { uploadSampleFiles } from './files';
+import type { SampleBuilder } from './SampleBuilder';
 
 export const SAMPLE_LOGIN = { email: 'sample@waypurse.test', password: 'sample-password' };
 
-async function saveSampleRows(send: Transport): Promise<void> {
-  const { rows } = buildSample(toInstant(Date.now()));
+async function saveSampleRows(send: Transport, { rows }: SampleBuilder): Promise<void> {
   const action = rows.map(({ table, row }) => ({ op: 'create' as const, table, row }));
   const [result] = await createSyncApi(send).pushActions({ actions: [action] });
   if (result && 'error' in result) {
@@ -32,7 +33,9 @@ export async function createSampleAccountIfMissing(apiUrl: string): Promise<void
   const sendAuthorized: Transport = (request) =>
     send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } });
   try {
-    await saveSampleRows(sendAuthorized);
+    const sample = buildSample(toInstant(Date.now()));
+    await saveSampleRows(sendAuthorized, sample);
+    await uploadSampleFiles(sendAuthorized, sample);
   } catch (error) {
     // An empty account would make the next start skip the sample data.
     await createAccountApi(sendAuthorized).deleteAccount(SAMPLE_LOGIN.password);
