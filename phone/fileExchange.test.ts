@@ -1,6 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -87,7 +91,9 @@ test('a PDF that no app can view goes to the share sheet', async () => {
 });
 
 test('clearing temporary files removes the pickers’ and the share sheet’s copies', async () => {
-  const copies = ['DocumentPicker/a', 'ImagePicker/b', 'Outgoing/c'].map((path) => createCachedFile(path));
+  const copies = ['DocumentPicker/a', 'ImagePicker/b', 'Outgoing/c'].map((path) =>
+    createCachedFile(path),
+  );
   await fileExchange.clearTemporaryFiles();
   expect(copies.filter((copy) => copy.exists)).toEqual([]);
 });

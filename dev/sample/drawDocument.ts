@@ -10,7 +10,8 @@ export interface DocumentContent {
   lines: [label: string, value: string][];
 }
 
-const FONT_MODULE = '@expo-google-fonts/plus-jakarta-sans/600SemiBold/PlusJakartaSans_600SemiBold.ttf';
+const FONT_MODULE =
+  '@expo-google-fonts/plus-jakarta-sans/600SemiBold/PlusJakartaSans_600SemiBold.ttf';
 const WIDTH = 840;
 const HEIGHT = 1188;
 const MARGIN = 72;
@@ -18,7 +19,12 @@ const HEADER_HEIGHT = 240;
 const LINE_HEIGHT = 104;
 const COLORS = { paper: '#FFFDF7', text: '#1F2423', label: '#5B6663', rule: '#DAD7CC' };
 
-export async function drawPng({ issuer, heading, color, lines }: DocumentContent): Promise<Uint8Array> {
+export async function drawPng({
+  issuer,
+  heading,
+  color,
+  lines,
+}: DocumentContent): Promise<Uint8Array> {
   const kit = await initializeCanvasKit();
   const surface = kit.MakeSurface(WIDTH, HEIGHT);
   if (!surface) throw new Error('CanvasKit.MakeSurface returned null');

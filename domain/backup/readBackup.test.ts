@@ -1,18 +1,22 @@
+import { randomBytes } from 'node:crypto';
+
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createBackupZip, readBackupZip } from '../../test/support/backup';
 import { buildLedger, buildRow } from '../../test/support/ledger';
-import { BYTES_PER_MEGABYTE } from '../files/format';
 import { BackupError } from './BackupError';
-import { BACKUP_VERSION, MANIFEST_ENTRY_NAME } from './format';
+import { BACKUP_VERSION, MANIFEST_ENTRY_NAME, MAX_RECORD_BYTES } from './format';
 
 const EXPENSES_ENTRY_NAME = 'records/expenses/1.json';
 // In a zip's central directory, an entry's uncompressed size lies this far before its name.
 const SIZE_FIELD_DISTANCE = 22;
 
 const expense = buildRow('expenses', { amountMinor: 4250 });
-const ledger = buildLedger({ expenses: [expense], attachments: [{ expenseId: expense.id, sizeBytes: 200 }] });
+const ledger = buildLedger({
+  expenses: [expense],
+  attachments: [{ expenseId: expense.id, sizeBytes: 200 }],
+});
 
 let zip;
 beforeEach(async () => {
@@ -37,8 +41,13 @@ test('a newer version is refused', async () => {
 });
 
 test('records past the size limit are refused before extraction', async () => {
-  zip.writeUInt32LE(500 * BYTES_PER_MEGABYTE, zip.lastIndexOf(EXPENSES_ENTRY_NAME) - SIZE_FIELD_DISTANCE);
-  expect(await getErrorCode(zip)).toBe('too_large');
+  // fflate rejects a declared size that the compressed size could not produce.
+  const oversized = Buffer.from(
+    zipSync({ ...unzipSync(zip), [EXPENSES_ENTRY_NAME]: randomBytes(200_000) }),
+  );
+  const sizeOffset = oversized.lastIndexOf(EXPENSES_ENTRY_NAME) - SIZE_FIELD_DISTANCE;
+  oversized.writeUInt32LE(MAX_RECORD_BYTES, sizeOffset);
+  expect(await getErrorCode(oversized)).toBe('too_large');
 });
 
 describe('a backup is damaged', () => {
@@ -53,7 +62,9 @@ describe('a backup is damaged', () => {
 
   test('if an amount has changed', async () => {
     const edited = strToU8(JSON.stringify([{ ...expense, amountMinor: 4251 }]));
-    expect(await getErrorCode(zipSync({ ...unzipSync(zip), [EXPENSES_ENTRY_NAME]: edited }))).toBe('damaged');
+    expect(await getErrorCode(zipSync({ ...unzipSync(zip), [EXPENSES_ENTRY_NAME]: edited }))).toBe(
+      'damaged',
+    );
   });
 
   test('if a row is invalid', async () => {

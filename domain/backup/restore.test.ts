@@ -9,7 +9,10 @@ import { buildRestoreChanges } from './restore';
 /** Applies each change as its own action, which is the finest that a bulk job can be split. */
 async function restoreLedger(source, target = buildLedger()) {
   const backup = await readBackupZip(await createBackupZip(source));
-  return buildRestoreChanges(target, backup).reduce((ledger, change) => applyChanges(ledger, [change]), target);
+  return buildRestoreChanges(target, backup).reduce(
+    (ledger, change) => applyChanges(ledger, [change]),
+    target,
+  );
 }
 
 function getRowContents(ledger, table) {
@@ -69,5 +72,7 @@ test('readings of one day are restored in rising order', async () => {
 });
 
 test('an account that has a record is refused', async () => {
-  await expect(restoreLedger(buildLedger(), buildLedger({ incomes: [{}] }))).rejects.toThrow(/already has records/);
+  await expect(restoreLedger(buildLedger(), buildLedger({ incomes: [{}] }))).rejects.toThrow(
+    /already has records/,
+  );
 });

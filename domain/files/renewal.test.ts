@@ -4,7 +4,11 @@ import { updateRow } from '../writes/changes';
 import { buildRenewalChanges, getExpiryState } from './renewal';
 
 const vehicle = buildRow('vehicles');
-const policy = buildRow('vehicle-documents', { vehicleId: vehicle.id, title: 'Insurance', expiryDate: '2027-03-01' });
+const policy = buildRow('vehicle-documents', {
+  vehicleId: vehicle.id,
+  title: 'Insurance',
+  expiryDate: '2027-03-01',
+});
 const initialLedger = buildLedger({ vehicles: [vehicle], 'vehicle-documents': [policy] });
 
 function saveDocument(ledger, values, hasReminder) {
@@ -24,7 +28,12 @@ test.each([
 
 test('the renewal reminder is due on the expiry date', () => {
   expect(listRows(ledgerWithReminder, 'reminders')).toMatchObject([
-    { title: 'Renew Insurance', type: 'renewal', vehicleId: vehicle.id, dueAt: '2027-03-01T09:00:00.000Z' },
+    {
+      title: 'Renew Insurance',
+      type: 'renewal',
+      vehicleId: vehicle.id,
+      dueAt: '2027-03-01T09:00:00.000Z',
+    },
   ]);
 });
 
@@ -39,7 +48,9 @@ test('a new expiry date replaces the pending reminder', () => {
 
 test('a new expiry date keeps a reminder that is done', () => {
   const [reminder] = listRows(ledgerWithReminder, 'reminders');
-  const renewed = applyChanges(ledgerWithReminder, [updateRow('reminders', reminder.id, { status: 'done' })]);
+  const renewed = applyChanges(ledgerWithReminder, [
+    updateRow('reminders', reminder.id, { status: 'done' }),
+  ]);
   const ledger = saveDocument(renewed, { expiryDate: '2028-03-01' }, true);
   expect(listRows(ledger, 'reminders')).toMatchObject([{ status: 'done' }, { status: 'pending' }]);
 });

@@ -40,7 +40,10 @@ async function downloadOnlyAttachment(account) {
 
 test('a file that only the server holds is restored byte for byte', async () => {
   // The zip format's own signatures must not end a stored entry early.
-  const content = Buffer.concat([createPdf(600_000), Buffer.from('PK\x07\x08PK\x03\x04PK\x05\x06')]);
+  const content = Buffer.concat([
+    createPdf(600_000),
+    Buffer.from('PK\x07\x08PK\x03\x04PK\x05\x06'),
+  ]);
   const uploads = startUploads(context.phone);
   await uploads.attachPdf(await context.phone.addRow('expenses'), content);
   await uploads.flushQueues();
@@ -65,14 +68,19 @@ test.each([
   ['£42.50', 'KWD', { currency: 'GBP', minorDigits: 2 }, 3, 42_500],
   ['¥4,250', 'GBP', { currency: 'JPY', minorDigits: 0 }, 2, 425_000],
   ['¥42.50', 'JPY', { currency: 'JPY', minorDigits: 2 }, 2, 4250],
-])('%s is restored exactly into an account in %s', async (_amount, currency, user, minorDigits, amountMinor) => {
-  const zip = await createBackupZip(buildLedger({ user, expenses: [{ amountMinor: 4250 }] }));
+])(
+  '%s is restored exactly into an account in %s',
+  async (_amount, currency, user, minorDigits, amountMinor) => {
+    const zip = await createBackupZip(buildLedger({ user, expenses: [{ amountMinor: 4250 }] }));
 
-  const account = await restoreIntoNewAccount(zip, currency);
+    const account = await restoreIntoNewAccount(zip, currency);
 
-  expect(await account.fetchRows('users')).toMatchObject([{ currency: user.currency, minorDigits }]);
-  expect(await account.fetchRows('expenses')).toMatchObject([{ amountMinor }]);
-});
+    expect(await account.fetchRows('users')).toMatchObject([
+      { currency: user.currency, minorDigits },
+    ]);
+    expect(await account.fetchRows('expenses')).toMatchObject([{ amountMinor }]);
+  },
+);
 
 test('a backup that spans several entries is restored whole', async () => {
   const zip = await createBackupZip(buildLedger({ expenses: Array(1200).fill({}) }));

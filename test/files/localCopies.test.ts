@@ -31,7 +31,9 @@ test('a download on another phone equals the upload, byte for byte', async () =>
 test('a captive portal’s page is not stored as the file', async () => {
   const files = createMemoryFiles();
   context.otherPhone.intercept = async () => ({ status: 200, data: Buffer.from('<html>') });
-  await expect(ensureLocalCopy(files, context.otherPhone.account, record)).rejects.toThrow(NetworkError);
+  await expect(ensureLocalCopy(files, context.otherPhone.account, record)).rejects.toThrow(
+    NetworkError,
+  );
   expect(files.storedFiles.size).toBe(0);
 });
 

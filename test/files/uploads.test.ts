@@ -21,7 +21,8 @@ beforeEach(async () => {
 });
 
 function interceptUrl(url, handle) {
-  phone.intercept = (request, forward) => (request.url === url ? handle(forward, request) : forward());
+  phone.intercept = (request, forward) =>
+    request.url === url ? handle(forward, request) : forward();
 }
 
 async function loseReply(forward) {
@@ -72,13 +73,17 @@ test('a failed upload is retried after the backoff', async () => {
   await uploads.attachPdf(expenseId);
   await uploads.uploader.processQueue();
 
-  await new Promise((resolve) => interceptUrl('/attachments', (forward) => forward().finally(resolve)));
+  await new Promise((resolve) =>
+    interceptUrl('/attachments', (forward) => forward().finally(resolve)),
+  );
 
   expect(await fetchAttachments()).toHaveLength(1);
 });
 
 test('a stalled upload does not delay other writes', async () => {
-  const uploadStarted = new Promise((resolve) => interceptUrl('/attachments', () => new Promise(() => resolve())));
+  const uploadStarted = new Promise((resolve) =>
+    interceptUrl('/attachments', () => new Promise(() => resolve())),
+  );
   await uploads.attachPdf(expenseId);
   await uploadStarted;
 
