@@ -4,12 +4,11 @@ import { formatInteger } from '@waypurse/domain/text/text';
 import { describeUnlikelyJump, listReadings } from '@waypurse/domain/vehicles/readings';
 import { type ReactNode, useState } from 'react';
 
-import { Chip } from '@/components/controls/Chip';
+import { Button } from '@/components/controls/Button';
 import { type InputFieldProps, TypedField } from '@/components/fields/TypedField';
 import { integerCodec } from '@/components/forms/codecs';
-import { useFieldState } from '@/components/forms/FormContext';
+import { useFieldState, useFormContext } from '@/components/forms/FormContext';
 import type { TextCodec } from '@/components/forms/useTypedField';
-import { Inline, Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useLedger } from '@/data/ledger';
 
@@ -23,7 +22,8 @@ interface OdometerFieldProps extends Omit<InputFieldProps, 'name' | 'label'> {
 export function OdometerField({ vehicle, date, ...field }: OdometerFieldProps): ReactNode {
   const ledger = useLedger();
   const { value, error } = useFieldState<number | null>('reading');
-  const [confirmedReading, setConfirmedReading] = useState(value);
+  const { initialValues } = useFormContext<{ reading: number | null }>();
+  const [confirmedReading, setConfirmedReading] = useState(initialValues.reading);
   const [latest] = listReadings(ledger, vehicle.id);
 
   function getJumpQuestion(reading: number | null): string | null {
@@ -39,22 +39,21 @@ export function OdometerField({ vehicle, date, ...field }: OdometerFieldProps): 
     },
   };
 
+  // Inside the input, where the keyboard cannot cover it.
+  const confirmButton = (
+    <Button variant="text" label="It’s right" onPress={() => setConfirmedReading(value)} />
+  );
+  const unitLabel = <Text color="secondaryText">{vehicle.odometerUnit}</Text>;
+
   return (
-    <Stack gap="sm">
-      <TypedField
-        name="reading"
-        label="Odometer"
-        codec={codec}
-        inputMode="numeric"
-        placeholder={latest && `Last: ${formatInteger(latest.reading)}`}
-        trailing={<Text color="secondaryText">{vehicle.odometerUnit}</Text>}
-        {...field}
-      />
-      {error === getJumpQuestion(value) && (
-        <Inline>
-          <Chip icon="check" label="Yes, it’s right" onPress={() => setConfirmedReading(value)} />
-        </Inline>
-      )}
-    </Stack>
+    <TypedField
+      name="reading"
+      label="Odometer"
+      codec={codec}
+      inputMode="numeric"
+      placeholder={latest && `Last: ${formatInteger(latest.reading)}`}
+      trailing={error === getJumpQuestion(value) ? confirmButton : unitLabel}
+      {...field}
+    />
   );
 }

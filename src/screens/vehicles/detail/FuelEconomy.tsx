@@ -76,7 +76,7 @@ export function FuelEconomy({ vehicle }: { vehicle: Vehicle }): ReactNode {
           <LineChart
             series={[{ name: ECONOMY_UNIT_LABELS[unit], color: 'brand' }]}
             columns={columns}
-            formatValue={(value) => value.toFixed(1)}
+            formatValue={(value) => value.toFixed(Number.isInteger(value) ? 0 : 1)}
           />
         )}
       </Card>

@@ -26,8 +26,8 @@ export function CostRow({ expense, detail }: CostRowProps): ReactNode {
   return (
     <ExpenseRow
       expense={expense}
-      title={joinFacts(label, describeFuel(expense), expense.note !== label && expense.note)}
-      subtitle={joinFacts(detail, odometer, expense.merchant)}
+      title={joinFacts(expense.note ?? label, describeFuel(expense))}
+      subtitle={joinFacts(detail, odometer, expense.note === null ? expense.merchant : label)}
       leading={<IconTile icon={icon} hue={hue} />}
     />
   );
