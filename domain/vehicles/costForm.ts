@@ -38,15 +38,14 @@ export function acceptsReading(cost: CostDraft): boolean {
   return cost.vehicleId !== null && (isFuelPurchase(cost) || isServiceCost(cost));
 }
 
-/** Clears the values of fields that the form no longer shows, or that describe nothing. */
+/** Clears the values of fields that the form no longer shows. */
 export function normalizeVehicleValues(values: CostFormValues): VehicleColumns {
   const hasVehicle = values.vehicleId !== null;
   const isFill = hasVehicle && isFuelPurchase(values);
-  const fuelQuantityMilli = isFill ? values.fuelQuantityMilli : null;
   return {
     vehicleCostType: hasVehicle ? getCostType(values) : null,
-    fuelQuantityMilli,
-    fuelUnit: fuelQuantityMilli === null ? null : values.fuelUnit,
+    fuelQuantityMilli: isFill ? values.fuelQuantityMilli : null,
+    fuelUnit: isFill ? values.fuelUnit : null,
     fuelFill: isFill ? values.fuelFill : null,
   };
 }

@@ -62,7 +62,8 @@ function getEconomyUnit(vehicle: Vehicle, volumeUnit: FuelUnit | null): EconomyU
 export function getEconomy(ledger: Ledger, vehicle: Vehicle): Economy | null {
   const fills = listFills(ledger, vehicle.id);
   const liquidFills = fills.filter(({ cost }) => cost.fuelUnit !== 'kwh');
-  const volumeUnit = liquidFills.findLast(({ cost }) => cost.fuelUnit)?.cost.fuelUnit ?? null;
+  const lastMeasuredFill = liquidFills.findLast(({ cost }) => cost.fuelQuantityMilli !== null);
+  const volumeUnit = lastMeasuredFill?.cost.fuelUnit ?? null;
   const isElectric = volumeUnit === null;
   const intervals = listEconomyIntervals(isElectric ? fills : liquidFills);
   if (intervals.length === 0) return null;

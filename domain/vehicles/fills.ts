@@ -24,19 +24,8 @@ export function isFullTank({ cost }: Fill): boolean {
   return cost.fuelFill === 'full' || cost.fuelFill === 'full_after_missed';
 }
 
-export function hasReading(fill: Fill): fill is Fill & { reading: number } {
+function hasReading(fill: Fill): fill is Fill & { reading: number } {
   return fill.reading !== null;
-}
-
-/** The parts of a split purchase are one fill, described by the part that has its details. */
-function mergeSplitParts(fills: Fill[]): Fill[] {
-  const purchases = groupBy(fills, ({ cost }) => cost.splitId ?? cost.id);
-  return [...purchases.values()].flatMap(
-    (parts) =>
-      parts.find(hasReading) ??
-      parts.find(({ cost }) => cost.fuelQuantityMilli !== null) ??
-      parts.slice(0, 1),
-  );
 }
 
 /** By odometer if every fill has one. Otherwise they stay in the order of entry. */
@@ -53,7 +42,5 @@ export function listFills(ledger: Ledger, vehicleId: string): Fill[] {
     .reverse()
     .map((cost) => ({ cost, reading: findCostReading(ledger, cost)?.reading ?? null }));
   const fillsByDay = groupBy(fills, ({ cost }) => cost.date);
-  return [...fillsByDay.values()].flatMap((dayFills) =>
-    dayFills.length === 1 ? dayFills : sortFillsOfDay(mergeSplitParts(dayFills)),
-  );
+  return [...fillsByDay.values()].flatMap(sortFillsOfDay);
 }

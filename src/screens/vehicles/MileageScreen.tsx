@@ -1,4 +1,5 @@
 import { formatDay } from '@waypurse/domain/calendar/format';
+import type { Vehicle } from '@waypurse/domain/records/schema';
 import { formatDistance, getDistance, listReadings } from '@waypurse/domain/vehicles/readings';
 import { type ReactNode, useState } from 'react';
 
@@ -6,21 +7,26 @@ import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { PanelList } from '@/components/layout/PanelList';
+import { RecordScreen } from '@/components/layout/RecordScreen';
 import { useLedger } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
-import { useRouteRow } from '@/navigation/useRouteRow';
 
 import { addReading } from './parts/editors';
-import { MissingVehicle } from './parts/MissingVehicle';
 import { ReadingRow } from './parts/ReadingRow';
 
 const PAGE_SIZE = 100;
 
 export function MileageScreen({ params }: ScreenProps<'VehicleMileage'>): ReactNode {
-  const vehicle = useRouteRow('vehicles', params.id);
-  const readings = listReadings(useLedger(), params.id);
+  return (
+    <RecordScreen table="vehicles" id={params.id} noun="vehicle">
+      {(vehicle) => <ReadingList vehicle={vehicle} />}
+    </RecordScreen>
+  );
+}
+
+function ReadingList({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const readings = listReadings(useLedger(), vehicle.id);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  if (!vehicle) return <MissingVehicle />;
 
   const unit = vehicle.odometerUnit;
   const latest = readings.at(0);

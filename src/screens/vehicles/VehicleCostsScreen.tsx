@@ -1,5 +1,6 @@
 import { sumExpenses } from '@waypurse/domain/expenses/amounts';
 import { formatMoney } from '@waypurse/domain/money/format';
+import type { Vehicle } from '@waypurse/domain/records/schema';
 import { formatCount } from '@waypurse/domain/text/text';
 import { filterCosts } from '@waypurse/domain/vehicles/costs';
 import type { ReactNode } from 'react';
@@ -9,25 +10,33 @@ import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
+import { RecordScreen } from '@/components/layout/RecordScreen';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
-import { useRouteRow } from '@/navigation/useRouteRow';
 import { useStateFromParams } from '@/navigation/useStateFromParams';
 import { ExpenseList } from '@/screens/expenses/ExpenseList';
 
 import { GROUP_OPTIONS, PERIOD_OPTIONS, readCostFilter } from './parts/costFilterOptions';
 import { CostRow } from './parts/CostRow';
 import { addCost } from './parts/editors';
-import { MissingVehicle } from './parts/MissingVehicle';
 
 export function VehicleCostsScreen({ params }: ScreenProps<'VehicleCosts'>): ReactNode {
+  return (
+    <RecordScreen table="vehicles" id={params.id} noun="vehicle">
+      {(vehicle) => <CostList vehicle={vehicle} params={params} />}
+    </RecordScreen>
+  );
+}
+
+function CostList({
+  vehicle,
+  params,
+}: { vehicle: Vehicle } & ScreenProps<'VehicleCosts'>): ReactNode {
   const ledger = useLedger();
   const user = useUser();
   const today = useToday();
-  const vehicle = useRouteRow('vehicles', params.id);
   const [filter, setFilter] = useStateFromParams(params, readCostFilter(params));
-  if (!vehicle) return <MissingVehicle />;
 
   const costs = filterCosts(ledger, vehicle.id, filter, today);
   const newCostType = filter.group === 'service_history' ? 'service' : filter.group;

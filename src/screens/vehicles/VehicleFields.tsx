@@ -4,10 +4,8 @@ import {
   getDefaultFuelUnit,
 } from '@waypurse/domain/vehicles/costForm';
 import { isFuelPurchase } from '@waypurse/domain/vehicles/fills';
-import { isSold, listVehicles } from '@waypurse/domain/vehicles/queries';
 import type { ReactNode } from 'react';
 
-import { NONE_OPTION, type Option } from '@/components/controls/option';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { useFormContext } from '@/components/forms/FormContext';
 import { useLedger, useRow } from '@/data/ledger';
@@ -15,6 +13,7 @@ import { useLedger, useRow } from '@/data/ledger';
 import { COST_TYPE_OPTIONS } from './costTypes';
 import { OdometerField } from './OdometerField';
 import { FuelFields } from './parts/FuelFields';
+import { VehicleChoice } from './VehicleChoice';
 
 export const VEHICLE_FIELD_NAMES = [
   'vehicleId',
@@ -32,12 +31,8 @@ interface VehicleFieldsProps {
 /** The vehicle part of the expense editor. It renders nothing if there is no vehicle to choose. */
 export function VehicleFields({ onVehicleChange }: VehicleFieldsProps): ReactNode {
   const ledger = useLedger();
-  const { values, initialValues, setValues } = useFormContext<CostFormValues>();
+  const { values, setValues } = useFormContext<CostFormValues>();
   const vehicle = useRow('vehicles', values.vehicleId);
-  const options = listVehicles(ledger)
-    .filter((candidate) => !isSold(candidate) || candidate.id === initialValues.vehicleId)
-    .map(({ id, name }): Option<string | null> => ({ value: id, label: name, icon: 'car' }));
-  if (options.length === 0) return null;
 
   function handleVehicleChange(vehicleId: string | null): void {
     setValues({ vehicleCostType: values.vehicleCostType ?? 'fuel' });
@@ -49,12 +44,7 @@ export function VehicleFields({ onVehicleChange }: VehicleFieldsProps): ReactNod
 
   return (
     <>
-      <ChoiceField
-        name="vehicleId"
-        label="Vehicle"
-        options={[NONE_OPTION, ...options]}
-        onChange={handleVehicleChange}
-      />
+      <VehicleChoice onChange={handleVehicleChange} />
       {vehicle && (
         <>
           <ChoiceField name="vehicleCostType" label="Cost type" options={COST_TYPE_OPTIONS} />

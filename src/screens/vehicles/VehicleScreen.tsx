@@ -1,3 +1,4 @@
+import type { Vehicle } from '@waypurse/domain/records/schema';
 import { isSold } from '@waypurse/domain/vehicles/queries';
 import { summarizeVehicle } from '@waypurse/domain/vehicles/summary';
 import { type ReactNode, useDeferredValue } from 'react';
@@ -5,12 +6,12 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { PanelScreen } from '@/components/layout/PanelScreen';
+import { RecordScreen } from '@/components/layout/RecordScreen';
 import { Inline } from '@/components/layout/Stack';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useToday } from '@/data/clock';
 import { useLedger } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
-import { useRouteRow } from '@/navigation/useRouteRow';
 import { VehicleDocuments } from '@/screens/documents/VehicleDocuments';
 
 import { CostsByType } from './detail/CostsByType';
@@ -20,17 +21,23 @@ import { LatestCosts } from './detail/LatestCosts';
 import { UpcomingMaintenance } from './detail/UpcomingMaintenance';
 import { VehicleTotals } from './detail/VehicleTotals';
 import { addCost, addReading } from './parts/editors';
-import { MissingVehicle } from './parts/MissingVehicle';
 import { VehicleEditor } from './VehicleEditor';
 
-export function VehicleScreen({ params: { id } }: ScreenProps<'Vehicle'>): ReactNode {
+export function VehicleScreen({ params }: ScreenProps<'Vehicle'>): ReactNode {
+  return (
+    <RecordScreen table="vehicles" id={params.id} noun="vehicle">
+      {(vehicle) => <VehicleDetail vehicle={vehicle} />}
+    </RecordScreen>
+  );
+}
+
+function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const ledger = useLedger();
   const today = useToday();
-  const vehicle = useRouteRow('vehicles', id);
   // The sections below the first viewport mount in a second, interruptible render.
   const isFirstRenderDone = useDeferredValue(true, false);
-  if (!vehicle) return <MissingVehicle />;
 
+  const { id } = vehicle;
   const summary = summarizeVehicle(ledger, vehicle, today);
   return (
     <PanelScreen
