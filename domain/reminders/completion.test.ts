@@ -79,6 +79,19 @@ describe('marking a service done', () => {
     ]);
   });
 
+  test.each([
+    ['MOT', undefined, 'mot'],
+    ['Service and MOT', undefined, 'service'],
+    ['Car insurance', undefined, 'insurance'],
+    ['MOT', 'repair', 'repair'],
+  ])('titled %s, with the choice %s, logs the cost type %s', (title, vehicleCostType, expected) => {
+    const ledger = completePending(buildService(48_000, { title }), {
+      amountMinor: 1,
+      vehicleCostType,
+    });
+    expect(listRows(ledger, 'expenses')).toMatchObject([{ vehicleCostType: expected }]);
+  });
+
   test('uses Other if the Vehicle category is deleted', () => {
     const ledger = applyChanges(buildService(48_000), [
       deleteRow('categories', DEFAULT_CATEGORIES.vehicle.id),

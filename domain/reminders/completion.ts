@@ -1,7 +1,7 @@
 import { type Day, getLocalDay } from '../calendar/day';
 import { combineDayAndTime, getLocalTime, type Instant } from '../calendar/instant';
 import { findRow, type Ledger } from '../ledger/ledger';
-import type { Reminder } from '../records/schema';
+import type { Expense, Reminder } from '../records/schema';
 import { RecordError } from '../records/validation';
 import { type Change, createRow, deleteRow, updateRow, upsertRow } from '../writes/changes';
 import { getVehicleReading } from './due';
@@ -17,6 +17,7 @@ export interface Completion {
   amountMinor: number | null;
   /** The odometer at a service. */
   reading?: number | null;
+  vehicleCostType?: Expense['vehicleCostType'];
 }
 
 function buildFinish(
@@ -38,11 +39,15 @@ function buildPaymentDeletion(reminder: Reminder): Change {
   return deleteRow(getPaymentTable(reminder), derivePaymentId(reminder));
 }
 
-function buildPayment(reminder: Reminder, { amountMinor, date }: Completion): Change[] {
+function buildPayment(reminder: Reminder, completion: Completion): Change[] {
+  const { amountMinor, date, vehicleCostType } = completion;
   if (!amountMinor) return [buildPaymentDeletion(reminder)];
   const table = getPaymentTable(reminder);
   const id = derivePaymentId(reminder);
-  const values = getPaymentValues(reminder, amountMinor, date);
+  const values = {
+    ...getPaymentValues(reminder, amountMinor, date),
+    ...(vehicleCostType && { vehicleCostType }),
+  };
   // If an automatic payment arrived first, the create changes nothing and the update replaces it.
   return [createRow(table, id, values), updateRow(table, id, values)];
 }

@@ -24,6 +24,14 @@ export function isPayable({ type, expectedAmountMinor }: Reminder): boolean {
   return expectedAmountMinor !== null || !USUALLY_FREE_TYPES.includes(type);
 }
 
+/** The cost type of the reminder's expense, unless the user chooses one. Null without a vehicle. */
+export function suggestCostType({ vehicleId, title, type }: Reminder): Expense['vehicleCostType'] {
+  if (vehicleId === null) return null;
+  if (/\bmot\b/i.test(title) && !/service/i.test(title)) return 'mot';
+  if (/insur/i.test(title)) return 'insurance';
+  return type === 'vehicle_service' ? 'service' : 'other';
+}
+
 /** The expense or income for a completion. The write rules turn a deleted category into Other. */
 export function getPaymentValues(
   reminder: Reminder,
@@ -32,7 +40,6 @@ export function getPaymentValues(
 ): RowValues<'expenses'> | RowValues<'incomes'> {
   const { id: reminderId, title, type, categoryId, merchant, eventId, vehicleId } = reminder;
   if (reminder.isIncome) return { reminderId, amountMinor, date, source: title };
-  const vehicleCostType = type === 'vehicle_service' ? 'service' : 'other';
   return {
     reminderId,
     amountMinor,
@@ -42,7 +49,7 @@ export function getPaymentValues(
     note: title === merchant ? null : title,
     eventId,
     vehicleId,
-    vehicleCostType: vehicleId ? vehicleCostType : null,
+    vehicleCostType: suggestCostType(reminder),
   };
 }
 

@@ -1,13 +1,16 @@
 import type { Reminder } from '@waypurse/domain/records/schema';
 import type { Completion } from '@waypurse/domain/reminders/completion';
+import { suggestCostType } from '@waypurse/domain/reminders/payment';
 import type { ReactNode } from 'react';
 
 import { AmountField } from '@/components/fields/AmountField';
+import { ChoiceField } from '@/components/fields/ChoiceField';
 import { RecentDayField } from '@/components/fields/RecentDayField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { useToday } from '@/data/clock';
 import { useRow } from '@/data/ledger';
+import { COST_TYPE_OPTIONS } from '@/screens/vehicles/costTypes';
 import { OdometerField } from '@/screens/vehicles/OdometerField';
 
 import { useReminderActions } from './useReminderActions';
@@ -19,7 +22,12 @@ export function CompletionSheet({ reminder }: { reminder: Reminder }): ReactNode
   const vehicle = useRow('vehicles', reminder.vehicleId);
   const { completeOccurrence } = useReminderActions(reminder);
   const form = useForm<Completion>({
-    initialValues: { amountMinor: expectedAmountMinor, date: today, reading: null },
+    initialValues: {
+      amountMinor: expectedAmountMinor,
+      date: today,
+      reading: null,
+      vehicleCostType: suggestCostType(reminder),
+    },
     onSubmit: completeOccurrence,
   });
   const isService = type === 'vehicle_service';
@@ -34,6 +42,9 @@ export function CompletionSheet({ reminder }: { reminder: Reminder }): ReactNode
         selectTextOnFocus
       />
       <RecentDayField name="date" label="Date" />
+      {vehicle && (
+        <ChoiceField name="vehicleCostType" label="Cost type" options={COST_TYPE_OPTIONS} />
+      )}
       {isService && vehicle && (
         <OdometerField vehicle={vehicle} date={form.values.date} isOptional />
       )}

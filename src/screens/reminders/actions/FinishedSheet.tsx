@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { SettingsRow } from '@/components/rows/SettingsRow';
 import { useLedger } from '@/data/ledger';
 import { ExpenseEditor } from '@/screens/expenses/ExpenseEditor';
+import { IncomeEditor } from '@/screens/incomes/IncomeEditor';
 
 import { getAppearance } from '../reminderTypes';
 import { ReminderSummary } from './ReminderSummary';
@@ -22,15 +23,21 @@ export function FinishedSheet({ reminder }: { reminder: Reminder }): ReactNode {
   const payment = findPayment(ledger, reminder);
   const paymentNoun = reminder.isIncome ? 'income' : 'expense';
   const undoEffect = reminder.completedAutomatically ? 'Skips this one' : 'Makes it due again';
+
+  function openPayment(id: string): void {
+    if (reminder.isIncome) openSheet(IncomeEditor, { initial: { id } });
+    else openSheet(ExpenseEditor, { initial: { id } });
+  }
+
   return (
     <Sheet title={reminder.title} subtitle={getAppearance(reminder).label}>
       <ReminderSummary reminder={reminder} />
       <RowGroup>
-        {payment && !reminder.isIncome && (
+        {payment && (
           <SettingsRow
             icon="pencil"
             title={`Edit the ${paymentNoun}`}
-            onPress={() => openSheet(ExpenseEditor, { initial: { id: payment.id } })}
+            onPress={() => openPayment(payment.id)}
           />
         )}
         {canUndoFinish(ledger, reminder) && (
