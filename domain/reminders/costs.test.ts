@@ -18,6 +18,11 @@ describe('costs due in the next 30 days', () => {
     expect(listCostDays(ledger)).toEqual(['2027-03-08', '2027-03-15', '2027-03-22', '2027-03-29']);
   });
 
+  test('include the repeats of an occurrence that was moved beyond them', () => {
+    const ledger = buildSeries({ anchorDate: '2027-03-01', dueAt: getInstant('2027-06-01') });
+    expect(listCostDays(ledger)).toEqual(['2027-04-01']);
+  });
+
   test('stop at the end of a series', () => {
     expect(listCostDays(buildSeries({ repeat: 'weekly', repeatCount: 2 }))).toEqual([
       TODAY,

@@ -1,4 +1,6 @@
 import { addDays, ALL_TIME, type Day, type DayRange, isInRange } from '../calendar/day';
+import { combineDayAndTime } from '../calendar/instant';
+import { memoizeByIdentity } from '../collections/maps';
 import type { Ledger } from '../ledger/ledger';
 import { divideAmount, sumAmounts } from '../money/amount';
 import type { Reminder } from '../records/schema';
@@ -20,6 +22,10 @@ export interface SubscriptionCosts {
 
 const PERIODS_PER_YEAR = { none: 0, weekly: 52, monthly: 12, yearly: 1 };
 
+const getFollowingDay = memoizeByIdentity(
+  (reminder: Reminder): Day => iterateLaterDays(reminder).next().value ?? ALL_TIME.end,
+);
+
 /** "The next `dayCount` days": from today to the day that is `dayCount` days away. */
 export function getRangeAhead(today: Day, dayCount: number): DayRange {
   return { start: today, end: addDays(today, dayCount) };
@@ -30,10 +36,16 @@ export function getRangeAhead(today: Day, dayCount: number): DayRange {
  * out an overdue occurrence, but not the later ones of its series.
  */
 export function listCostsDue(ledger: Ledger, range: DayRange, today: Day): CostDue[] {
+  const latestDueAt = combineDayAndTime(addDays(range.end, 1), '00:00');
   const costs: CostDue[] = [];
   for (const reminder of listPendingReminders(ledger)) {
     const amountMinor = reminder.expectedAmountMinor;
     if (!amountMinor) continue;
+    // Most reminders lie beyond the range, and these comparisons skip them without date arithmetic.
+    const isDueLater =
+      reminder.dueAt !== null && reminder.dueAt > latestDueAt && reminder.dueMileage === null;
+    if (isDueLater && getFollowingDay(reminder) > range.end) continue;
+
     const dueDay = getDueDay(ledger, reminder, today);
     if (dueDay && isInRange(dueDay, range)) costs.push({ reminder, day: dueDay, amountMinor });
     for (const day of iterateLaterDays(reminder)) {

@@ -27,7 +27,8 @@ export function describeDue(ledger: Ledger, reminder: Reminder, today: Day): str
   if (isMileageReached(ledger, reminder)) return `Reached ${mileage}`;
   if (dueAt === null) return `At ${mileage}`;
   const day = getLocalDay(dueAt);
-  const date = day === today ? describeInstant(dueAt, today) : formatRelativeDay(day, today);
+  const showsTime = day === today || reminder.type === 'appointment';
+  const date = showsTime ? describeInstant(dueAt, today) : formatRelativeDay(day, today);
   return mileage === null ? date : `${date} or at ${mileage}`;
 }
 

@@ -1,12 +1,10 @@
 import { addDays } from '@waypurse/domain/calendar/day';
 import { combineDayAndTime } from '@waypurse/domain/calendar/instant';
-import type { Reminder } from '@waypurse/domain/records/schema';
 import { buildReminderSave } from '@waypurse/domain/reminders/editing';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
 import { AmountField } from '@/components/fields/AmountField';
-import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DayField } from '@/components/fields/DayField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
@@ -30,7 +28,7 @@ import {
 import { MoreDetails } from './editor/MoreDetails';
 import { RepeatFields } from './editor/RepeatFields';
 import { ServiceFields } from './editor/ServiceFields';
-import { REMINDER_TYPE_OPTIONS } from './reminderTypes';
+import { TypeField } from './editor/TypeField';
 
 /** Adds or edits a pending reminder, or a regular income if it has `isIncome`. */
 export function ReminderEditor({ initial, onSaved }: EditorProps<'reminders'>): ReactNode {
@@ -48,7 +46,7 @@ export function ReminderEditor({ initial, onSaved }: EditorProps<'reminders'>): 
     onSaved?.(id);
   }
 
-  const { form, sheetProps } = useRecordEditor(
+  const { form, isEditing, sheetProps } = useRecordEditor(
     'reminders',
     { initial, onSaved: handleSaved },
     {
@@ -69,10 +67,6 @@ export function ReminderEditor({ initial, onSaved }: EditorProps<'reminders'>): 
   const { dueDay } = values;
   const { autoPay } = getDerivedValues(values);
 
-  function handleTypeChange(type: Reminder['type']): void {
-    if (type === 'subscription' && values.repeat === 'none') form.setValues({ repeat: 'monthly' });
-  }
-
   return (
     <FormSheet {...sheetProps} onDelete={stored && (() => deleteReminder(stored))}>
       <TextField
@@ -80,14 +74,7 @@ export function ReminderEditor({ initial, onSaved }: EditorProps<'reminders'>): 
         label={isIncome ? 'Source' : 'Title'}
         placeholder={isIncome ? 'Such as Salary' : 'What’s due?'}
       />
-      {!isIncome && (
-        <ChoiceField
-          name="type"
-          label="Type"
-          options={REMINDER_TYPE_OPTIONS}
-          onChange={handleTypeChange}
-        />
-      )}
+      {!isIncome && <TypeField isEditing={isEditing} />}
       {isService(values) && <ServiceFields />}
       <FieldRow>
         <DayField
