@@ -134,3 +134,14 @@ test('deleting the only reminder shows the empty state', async ({ page, phone, a
 
   await expect(page.getByRole('heading', { name: 'Nothing to remember' })).toBeVisible();
 });
+
+test('scrolling reaches a reminder beyond the first page', async ({ page, phone, account }) => {
+  const last = { title: 'Visa renewal', dueAt: '2030-01-01T09:00:00.000Z' };
+  await openReminders(phone, account, [...Array(120).fill(RENT), last]);
+  await page.getByRole('heading', { name: 'Overdue', exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(page.getByText('Visa renewal')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

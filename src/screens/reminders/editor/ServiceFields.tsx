@@ -24,7 +24,8 @@ export function VehicleChoice(): ReactNode {
 
 export function ServiceFields(): ReactNode {
   const ledger = useLedger();
-  const vehicle = useRow('vehicles', useFormContext<ReminderFormValues>().values.vehicleId);
+  const { values, setError } = useFormContext<ReminderFormValues>();
+  const vehicle = useRow('vehicles', values.vehicleId);
   const latest = vehicle && listReadings(ledger, vehicle.id)[0];
   const unit = vehicle && <Text color="secondaryText">{vehicle.odometerUnit}</Text>;
   return (
@@ -34,6 +35,7 @@ export function ServiceFields(): ReactNode {
         <IntegerField
           name="dueMileage"
           label="Due at mileage"
+          onChangeText={() => setError('dueDay', undefined)}
           placeholder="Optional"
           hint={latest && `Now ${formatDistance(latest.reading, vehicle.odometerUnit)}`}
           trailing={unit}

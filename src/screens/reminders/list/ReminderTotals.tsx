@@ -40,15 +40,15 @@ export function ReminderTotals({
       />
       <StatRow>
         <StatTile
-          label="Subscriptions"
+          label="Each month"
           value={formatMoney(monthlyMinor, user)}
-          caption="a month"
+          caption="on subscriptions"
           onPress={onOpenSubscriptions}
         />
         <StatTile
-          label="Subscriptions"
+          label="Each year"
           value={formatMoney(yearlyMinor, user)}
-          caption="a year"
+          caption="on subscriptions"
           onPress={onOpenSubscriptions}
         />
       </StatRow>
