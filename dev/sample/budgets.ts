@@ -1,4 +1,5 @@
-import { getMonthRange } from '@waypurse/domain/calendar/month';
+import { addDays } from '@waypurse/domain/calendar/day';
+import { getMonthRange, type Month } from '@waypurse/domain/calendar/month';
 import { DEFAULT_CATEGORIES } from '@waypurse/domain/records/defaultCategories';
 import { deriveBudgetId } from '@waypurse/domain/records/ids';
 
@@ -19,12 +20,45 @@ const MONTHLY_LIMITS = [
   [WARNING_CATEGORY, 10_000],
 ] as const;
 
+const HOBBY_LIMIT_MINOR = 4000;
+/** What each of the last whole months cost. They leave £44.50 to roll over. */
+const HOBBY_SPENDING_MINOR = [1850, 4500, 1200];
+
+function addLimit(
+  sample: SampleBuilder,
+  month: Month,
+  categoryId: string,
+  limitMinor: number,
+): void {
+  sample.addRow('budgets', {
+    id: deriveBudgetId(month, categoryId),
+    month,
+    categoryId,
+    limitMinor,
+  });
+}
+
+function addRolloverCategory(sample: SampleBuilder): void {
+  const { id: categoryId } = sample.addRow('categories', {
+    name: 'Hobbies',
+    icon: 'palette',
+    color: 'purple',
+    rollover: true,
+  });
+  for (const [index, month] of sample.months.slice(-HOBBY_SPENDING_MINOR.length - 1).entries()) {
+    addLimit(sample, month, categoryId, HOBBY_LIMIT_MINOR);
+    const amountMinor = HOBBY_SPENDING_MINOR[index];
+    if (amountMinor === undefined) continue;
+    const date = addDays(getMonthRange(month, 1).start, sample.drawInteger(5, 25));
+    sample.addExpense({ date, amountMinor, categoryId, merchant: 'Umber & Easel' });
+  }
+}
+
 export function addBudgets(sample: SampleBuilder): void {
+  addRolloverCategory(sample);
   for (const month of sample.months) {
     for (const [category, limitMinor] of MONTHLY_LIMITS) {
-      const categoryId = DEFAULT_CATEGORIES[category].id;
-      const id = deriveBudgetId(month, categoryId);
-      sample.addRow('budgets', { id, month, categoryId, limitMinor });
+      addLimit(sample, month, DEFAULT_CATEGORIES[category].id, limitMinor);
     }
   }
   sample.addExpense({

@@ -8,12 +8,14 @@ import { addVehicles } from './vehicles';
 import { addReminders } from './reminders';
 import { addIncomes } from './incomes';
 import { SampleBuilder } from './SampleBuilder';
+import { addUnusualPurchases } from './unusualPurchases';
 
 /** A year of one person's records in the UK, up to `now`. Every merchant is invented. */
 export function buildSample(now: Instant): SampleBuilder {
   const sample = new SampleBuilder(now);
   addMonthlyBills(sample);
   addEverydayExpenses(sample);
+  addUnusualPurchases(sample);
   addLifeEvents(sample);
   addVehicles(sample);
   addReminders(sample);

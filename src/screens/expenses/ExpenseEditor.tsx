@@ -6,6 +6,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { useKeypad } from '@/components/keypad/useKeypad';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useToday } from '@/data/clock';
+import { useAttachments } from '@/data/files';
 import { useLedger, useUser } from '@/data/ledger';
 import { IncomeFields } from '@/screens/incomes/IncomeFields';
 import { useIncomeEditor } from '@/screens/incomes/useIncomeEditor';
@@ -30,6 +31,9 @@ export function ExpenseEditor(props: PurchaseEditorProps): ReactNode {
   const { form, id, isEditing, sheetProps } = editors[entryKind];
   const purchase = editors.expense.form.values;
   const keypad = useKeypad(form, entryKind === 'expense' ? getPaidUnit(purchase, user) : user);
+  const hasReceipt = useAttachments({ expenseId: editors.expense.id }).length > 0;
+  // An income takes no receipt, so switching would discard it.
+  const canSwitch = props.initial === undefined && !hasReceipt;
 
   function switchEntryKind(nextKind: EntryKind): void {
     if (nextKind === entryKind) return;
@@ -48,7 +52,7 @@ export function ExpenseEditor(props: PurchaseEditorProps): ReactNode {
       {...sheetProps}
       {...keypad.sheetProps}
       header={
-        props.initial ? undefined : <EntryKindSwitch value={entryKind} onChange={switchEntryKind} />
+        canSwitch ? <EntryKindSwitch value={entryKind} onChange={switchEntryKind} /> : undefined
       }
       headerAction={
         isEditing &&

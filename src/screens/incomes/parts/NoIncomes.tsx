@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useRows } from '@/data/ledger';
+import { ReminderEditor } from '@/screens/reminders/ReminderEditor';
 
 import { IncomeEditor } from '../IncomeEditor';
 
@@ -20,6 +21,10 @@ export function NoIncomes({ onClearFilter }: { onClearFilter(): void }): ReactNo
       title="No income yet"
       message="Log your pay, and Home shows how much is left to spend each day."
       action={{ label: 'Log income', onPress: () => openSheet(IncomeEditor, {}) }}
+      secondaryAction={{
+        label: 'Set up a regular income',
+        onPress: () => openSheet(ReminderEditor, { initial: { isIncome: true } }),
+      }}
     />
   );
 }

@@ -10,7 +10,7 @@ export function RepeatingIncomes(): ReactNode {
   const reminders = listRepeatingIncomes(useLedger());
   if (reminders.length === 0) return null;
   return (
-    <Section title="Repeating" variant="label">
+    <Section title="Regular income" variant="label">
       <RowGroup>
         {reminders.map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} />
