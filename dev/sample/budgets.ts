@@ -20,9 +20,9 @@ const MONTHLY_LIMITS = [
   [WARNING_CATEGORY, 10_000],
 ] as const;
 
-const HOBBY_LIMIT_MINOR = 4000;
+const GARDEN_LIMIT_MINOR = 4000;
 /** What each of the last whole months cost. They leave £44.50 to roll over. */
-const HOBBY_SPENDING_MINOR = [1850, 4500, 1200];
+const GARDEN_SPENDING_MINOR = [1850, 4500, 1200];
 
 function addLimit(
   sample: SampleBuilder,
@@ -40,17 +40,17 @@ function addLimit(
 
 function addRolloverCategory(sample: SampleBuilder): void {
   const { id: categoryId } = sample.addRow('categories', {
-    name: 'Hobbies',
-    icon: 'palette',
-    color: 'purple',
+    name: 'Garden',
+    icon: 'flower',
+    color: 'green',
     rollover: true,
   });
-  for (const [index, month] of sample.months.slice(-HOBBY_SPENDING_MINOR.length - 1).entries()) {
-    addLimit(sample, month, categoryId, HOBBY_LIMIT_MINOR);
-    const amountMinor = HOBBY_SPENDING_MINOR[index];
+  for (const [index, month] of sample.months.slice(-GARDEN_SPENDING_MINOR.length - 1).entries()) {
+    addLimit(sample, month, categoryId, GARDEN_LIMIT_MINOR);
+    const amountMinor = GARDEN_SPENDING_MINOR[index];
     if (amountMinor === undefined) continue;
     const date = addDays(getMonthRange(month, 1).start, sample.drawInteger(5, 25));
-    sample.addExpense({ date, amountMinor, categoryId, merchant: 'Umber & Easel' });
+    sample.addExpense({ date, amountMinor, categoryId, merchant: 'Bramble & Spade' });
   }
 }
 

@@ -11,10 +11,16 @@ import type { AppliedWrite } from './rules/appliedWrite';
 import { updateGoalStatuses } from './rules/goalStatus';
 import { assertMileageOrder } from './rules/mileageOrder';
 import { reconcileReminderSeries } from './rules/reminderSeries';
+import { deleteLosingSplitParts } from './rules/splitParts';
 import type { Action, RecordReader, RecordSet, Write } from './write';
 
 /** Rules that span several rows. Each runs once, after the last write of an action. */
-const ACTION_RULES = [assertMileageOrder, updateGoalStatuses, reconcileReminderSeries];
+const ACTION_RULES = [
+  assertMileageOrder,
+  updateGoalStatuses,
+  reconcileReminderSeries,
+  deleteLosingSplitParts,
+];
 
 function meetsExpectation(records: RecordReader, { table, row, expect }: Write): boolean {
   if (!expect) return true;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '@/themes/tokens';
 import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
@@ -37,7 +37,9 @@ export function Sheet({
   return (
     <SheetFrame {...frame}>
       <Stack gap="sm" style={styles.fixed}>
-        {header ?? (
+        {header ? (
+          <View style={styles.customHeader}>{header}</View>
+        ) : (
           <Inline style={styles.header}>
             <Stack gap="xxs" fill style={styles.titles}>
               <Text
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
   fixed: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   // Aligns the glyph of a plain icon button, not its touch target, with the margin.
   header: { minHeight: size.touchTarget, marginRight: -spacing.sm },
+  customHeader: { paddingTop: spacing.sm },
   footer: { paddingTop: spacing.sm },
   titles: { paddingVertical: spacing.sm },
   content: {

@@ -51,6 +51,7 @@ export function ExpenseEditor(props: PurchaseEditorProps): ReactNode {
     <FormSheet
       {...sheetProps}
       {...keypad.sheetProps}
+      form={{ ...form, isDirty: editors.expense.form.isDirty || editors.income.form.isDirty }}
       header={
         canSwitch ? <EntryKindSwitch value={entryKind} onChange={switchEntryKind} /> : undefined
       }

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { ScreenProps } from '@/navigation/params';
 import { IncomeList } from '@/screens/incomes/IncomeList';
@@ -9,8 +10,12 @@ import { useListFilter } from './useListFilter';
 
 /** The tab. Its expenses and incomes share one month and one search. */
 export function ExpensesScreen({ params }: ScreenProps<'Expenses'>): ReactNode {
+  const navigation = useNavigation();
   const listFilter = useListFilter(params);
   const [entryKind, setEntryKind] = useState<EntryKind>('expense');
+  // A link to this tab, such as Home's "See all", means its expenses.
+  useEffect(() => navigation.addListener('blur', () => setEntryKind('expense')), [navigation]);
+
   const List = entryKind === 'expense' ? FilteredList : IncomeList;
   return (
     <List

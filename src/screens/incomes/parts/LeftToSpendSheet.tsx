@@ -14,6 +14,7 @@ import { useCurrentMonth, useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 
 import { formatDailyAmount } from './formatDailyAmount';
+import { PaydayNotice } from './PaydayNotice';
 
 /** The sum behind Home's figure. Each term opens the records that make it up. */
 export function LeftToSpendSheet(): ReactNode {
@@ -57,6 +58,7 @@ export function LeftToSpendSheet(): ReactNode {
         color={figures.leftMinor < 0 ? 'negative' : 'text'}
         caption={formatDailyAmount(figures, user)}
       />
+      <PaydayNotice />
     </Sheet>
   );
 }
