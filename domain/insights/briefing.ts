@@ -5,9 +5,11 @@ import { hasAnyExpense } from '../expenses/filters';
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
 import { getReminderAlerts, listCostsDueSoon } from '../reminders/briefing';
 import { listRecommendations } from './recommendations';
-import type { Recommendation } from './rules/rule';
+import type { Recommendation, RecommendationKind } from './rules/rule';
 
 const MAX_RECOMMENDATION_COUNT = 3;
+/** A new or imported account has many of these, so the briefing shows one of each at a time. */
+const SETUP_KINDS: RecommendationKind[] = ['missing_reminder', 'suggested_limit'];
 
 export interface Briefing {
   warnings: BudgetLine[];
@@ -22,6 +24,28 @@ function hasReminderNews(ledger: Ledger, today: Day): boolean {
   return overdue.length + approaching.length + listCostsDueSoon(ledger, today).length > 0;
 }
 
+function isRepetition(candidate: Recommendation, selected: Recommendation): boolean {
+  return (
+    candidate.subject === selected.subject ||
+    (candidate.kind === selected.kind && SETUP_KINDS.includes(candidate.kind))
+  );
+}
+
+function selectRecommendations(
+  ranked: readonly Recommendation[],
+  coveredSubjects: readonly string[],
+): Recommendation[] {
+  const selection: Recommendation[] = [];
+  for (const candidate of ranked) {
+    if (selection.length === MAX_RECOMMENDATION_COUNT) break;
+    const isCovered =
+      coveredSubjects.includes(candidate.subject) ||
+      selection.some((selected) => isRepetition(candidate, selected));
+    if (!isCovered) selection.push(candidate);
+  }
+  return selection;
+}
+
 /** It accepts a partial ledger. */
 export function getBriefing(ledger: Ledger, today: Day): Briefing {
   const month = getMonthOfDay(today, getUser(ledger).monthStartDay);
@@ -34,12 +58,7 @@ export function getBriefing(ledger: Ledger, today: Day): Briefing {
     ({ categoryId }) => categoryId,
   );
 
-  const recommendations = listRecommendations(ledger, today)
-    .filter(({ subject }) => !coveredIds.includes(subject))
-    .filter(
-      ({ subject }, index, all) => all.findIndex((other) => other.subject === subject) === index,
-    )
-    .slice(0, MAX_RECOMMENDATION_COUNT);
+  const recommendations = selectRecommendations(listRecommendations(ledger, today), coveredIds);
   const isQuiet =
     hasAnyExpense(ledger) &&
     warnings.length === 0 &&

@@ -52,6 +52,7 @@ export const chartSize = {
   donutDiameter: 196,
   donutThickness: 26,
   maxBarWidth: 18,
+  minBarHeight: 2,
   lineWidth: 2.5,
   pointRadius: 4,
 } as const;

@@ -72,9 +72,15 @@ function Plot({
   );
 }
 
+/** Raises a value to that of the shortest bar, so that it stays visible beside an outlier. */
+function getVisibleValue(value: number, { step, minIndex, maxIndex }: ValueAxis): number {
+  const valuePerPoint = ((maxIndex - minIndex) * step) / chartSize.plotHeight;
+  return Math.sign(value) * Math.max(Math.abs(value), chartSize.minBarHeight * valuePerPoint);
+}
+
 export function BarCanvas(props: ColumnCanvasProps): ReactNode {
   const { colors } = useTheme();
-  const { series, columns, width } = props;
+  const { series, columns, axis, width } = props;
   const slotWidth = Math.min(
     (width * BAR_SHARE_OF_COLUMN) / (columns.length * series.length),
     chartSize.maxBarWidth + spacing.xxs,
@@ -90,7 +96,11 @@ export function BarCanvas(props: ColumnCanvasProps): ReactNode {
         color={colors[columns[columnIndex]?.colors?.[index] ?? color]}
       />
     ));
-  return <Plot {...props} renderSeries={renderBars} />;
+  const visibleColumns = columns.map((column) => ({
+    ...column,
+    values: column.values.map((value) => value && getVisibleValue(value, axis)),
+  }));
+  return <Plot {...props} columns={visibleColumns} renderSeries={renderBars} />;
 }
 
 export function LineCanvas(props: ColumnCanvasProps): ReactNode {

@@ -28,16 +28,12 @@ export function BudgetComparisonCard({ range }: { range: DayRange }): ReactNode 
   const span = getMonthSpan(range, user.monthStartDay);
   const openExpenses = useOpenExpenses(getSpanRange(span, user.monthStartDay));
   const { lines, total } = compareBudgets(useLedger(), span);
+  const openBudgets = (): void => navigation.navigate('Budgets', { month: span.last });
 
   if (lines.length === 0) {
     return (
       <ChartCard title={TITLE} caption={`No limits are set for ${describeMonthSpan(span)}.`}>
-        <Button
-          variant="secondary"
-          isCompact
-          label="Set a limit"
-          onPress={() => navigation.navigate('Budgets', { month: span.last })}
-        />
+        <Button variant="secondary" isCompact label="Set a limit" onPress={openBudgets} />
       </ChartCard>
     );
   }
@@ -54,6 +50,7 @@ export function BudgetComparisonCard({ range }: { range: DayRange }): ReactNode 
           icon: toIconName(category.icon),
           values: [limitMinor, spentMinor],
           colors: state === 'over' ? OVER_BUDGET_COLORS : undefined,
+          onPress: openBudgets,
         }))}
       />
       <Stack gap="none">

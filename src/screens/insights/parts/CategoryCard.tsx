@@ -15,8 +15,9 @@ import { ExpenseEditor } from '@/screens/expenses/ExpenseEditor';
 import { CategoryLegendRow } from './CategoryLegendRow';
 import { useOpenExpenses } from './useOpenExpenses';
 
-function formatShare(percent: number | null): string {
+function formatShare(percent: number | null, hasTinyShare: boolean): string {
   if (percent === null) return 'Net refund';
+  if (percent === 100 && hasTinyShare) return '>99%';
   return percent === 0 ? '<1%' : `${percent}%`;
 }
 
@@ -35,6 +36,7 @@ export function CategoryCard({ range }: { range: DayRange }): ReactNode {
       />
     );
   }
+  const hasTinyShare = shares.some(({ percent }) => percent === 0);
   return (
     <ChartCard title="By category">
       <DonutChart
@@ -51,7 +53,7 @@ export function CategoryCard({ range }: { range: DayRange }): ReactNode {
           <CategoryLegendRow
             key={category.id}
             category={category}
-            detail={formatShare(percent)}
+            detail={formatShare(percent, hasTinyShare)}
             value={formatMoney(spentMinor, user)}
             onPress={() => openExpenses({ categoryId: category.id, isEverydayOnly: true })}
           />

@@ -1,4 +1,8 @@
-import type { Recommendation, RecommendationKind } from '@waypurse/domain/insights/rules/rule';
+import type {
+  Recommendation,
+  RecommendationAction,
+  RecommendationKind,
+} from '@waypurse/domain/insights/rules/rule';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,8 +10,9 @@ import { IconButton } from '@/components/controls/IconButton';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/rows/ListRow';
+import { Text } from '@/components/Text';
 import type { Tone } from '@/themes/palettes';
-import { spacing } from '@/themes/tokens';
+import { spacing, tileSize } from '@/themes/tokens';
 
 import { useRecommendationActions } from './useRecommendationActions';
 
@@ -23,12 +28,21 @@ const APPEARANCES: Record<RecommendationKind, { icon: IconName; tone: Tone }> = 
   document_expiry: { icon: 'file-clock', tone: 'warning' },
 };
 
+const ACTION_LABELS: Record<RecommendationAction['type'], string> = {
+  open_expenses: 'Review expenses',
+  open_merchant: 'See its history',
+  open_goal: 'Open goal',
+  open_vehicle: 'Open vehicle',
+  add_budget: 'Set limit',
+  add_reminder: 'Set a reminder',
+};
+
 export function RecommendationRow({
   recommendation,
 }: {
   recommendation: Recommendation;
 }): ReactNode {
-  const { kind, title, detail } = recommendation;
+  const { kind, title, detail, action } = recommendation;
   const { performAction, dismissRecommendation } = useRecommendationActions(recommendation);
   return (
     <View>
@@ -39,7 +53,11 @@ export function RecommendationRow({
         leading={<IconTile {...APPEARANCES[kind]} />}
         trailing={<View style={styles.buttonSpace} />}
         onPress={performAction}
-      />
+      >
+        <Text variant="strongCaption" color="brandText" style={styles.actionLabel}>
+          {ACTION_LABELS[action.type]}
+        </Text>
+      </ListRow>
       {/* A sibling of the row, because a screen reader cannot reach a button inside another. */}
       <View style={styles.button}>
         <IconButton
@@ -55,6 +73,7 @@ export function RecommendationRow({
 }
 
 const styles = StyleSheet.create({
+  actionLabel: { marginTop: -spacing.label, marginLeft: tileSize.md + spacing.md },
   buttonSpace: { width: spacing.sm },
   button: { position: 'absolute', top: 0, right: 0 },
 });

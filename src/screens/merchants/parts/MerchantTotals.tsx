@@ -5,7 +5,6 @@ import { formatMoney } from '@waypurse/domain/money/format';
 import { formatInteger } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
-import { joinFacts } from '@/components/joinFacts';
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { StatRow, StatTile } from '@/components/layout/StatTile';
 import { useToday } from '@/data/clock';
@@ -24,12 +23,9 @@ export function MerchantTotals({ spending, range }: MerchantTotalsProps): ReactN
   return (
     <>
       <HeadlineTile
-        label="Total spent"
+        label="Total, with events"
         value={formatMoney(totalMinor, user)}
-        caption={joinFacts(
-          range ? describeRange(range, today) : 'All time',
-          'With events, less refunds',
-        )}
+        caption={range ? describeRange(range, today) : 'All time'}
       />
       <StatRow>
         <StatTile label="Visits" value={formatInteger(visitCount)} />

@@ -1,0 +1,38 @@
+import { applyChanges, buildLedger } from '../../test/support/ledger';
+import { TODAY } from '../../test/support/recommendations';
+import { DEFAULT_CATEGORIES } from '../records/defaultCategories';
+import { buildDismissal, buildDismissalUndo, listRecommendations } from './recommendations';
+
+test('the most money at stake comes first', () => {
+  const categoryId = DEFAULT_CATEGORIES.travel.id;
+  const ledger = buildLedger({
+    budgets: [{}, { categoryId }],
+    expenses: [{ amountMinor: 10_500 }, { amountMinor: 30_000, categoryId }],
+  });
+
+  expect(listRecommendations(ledger, TODAY).map(({ stakeMinor }) => stakeMinor)).toEqual([
+    20_000, 500,
+  ]);
+});
+
+describe('a dismissed recommendation', () => {
+  const ledger = buildLedger({
+    'savings-goals': [{ startDate: '2026-01-01', targetDate: '2026-12-31' }],
+  });
+  const [recommendation] = listRecommendations(ledger, TODAY);
+  const dismissed = applyChanges(ledger, buildDismissal(recommendation, '2026-06'));
+
+  test('stays away for the rest of the month', () => {
+    expect(listRecommendations(dismissed, '2026-06-30')).toEqual([]);
+  });
+
+  test('returns in the next month', () => {
+    expect(listRecommendations(dismissed, '2026-07-01')).toMatchObject([{ kind: 'goal_behind' }]);
+  });
+
+  test('returns when the dismissal is undone', () => {
+    const restored = applyChanges(dismissed, buildDismissalUndo(recommendation, '2026-06'));
+
+    expect(listRecommendations(restored, TODAY)).toEqual([recommendation]);
+  });
+});
