@@ -3,8 +3,8 @@ import type { Recommendation } from '@waypurse/domain/insights/rules/rule';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/Section';
+import { ExpandableRows } from '@/components/rows/ExpandableRows';
 
-import { ExpandableRows } from './parts/ExpandableRows';
 import { RecommendationRow } from './parts/RecommendationRow';
 
 export function Recommendations({

@@ -10,11 +10,11 @@ import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
 import { Money } from '@/components/Money';
 import { CardRow } from '@/components/rows/CardRow';
+import { ExpandableRows } from '@/components/rows/ExpandableRows';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 import { ReminderRow } from '@/screens/reminders/ReminderRow';
 
-import { ExpandableRows } from './ExpandableRows';
 import { MerchantRow } from './MerchantRow';
 
 export function ForecastSection(): ReactNode {

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 
 import { joinFacts } from '@/components/joinFacts';
 import { Section } from '@/components/layout/Section';
+import { ExpandableRows } from '@/components/rows/ExpandableRows';
 import { useToday } from '@/data/clock';
 import { useLedger } from '@/data/ledger';
 
-import { ExpandableRows } from './ExpandableRows';
 import { MerchantRow } from './MerchantRow';
 
 export function MerchantRanking({ range }: { range: DayRange }): ReactNode {

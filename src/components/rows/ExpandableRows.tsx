@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/controls/Button';
-import { RowGroup } from '@/components/rows/RowGroup';
+import { Button } from '../controls/Button';
+import { RowGroup } from './RowGroup';
 
 interface ExpandableRowsProps<Item> {
   /** What the items are, in the plural, for the button's accessible name. */
