@@ -1,6 +1,5 @@
 import { readAmount } from '../cells/amounts';
 import { isDateCell } from '../cells/dates';
-import { MAX_COLUMN_COUNT } from '../limits';
 import { forEachInSteps, type Steps } from '../steps';
 import { findRole, StatementError, type Table, type TableRecord } from '../table';
 import { assignRoles } from './assignRoles';
@@ -28,7 +27,7 @@ function findHeaderIndex(records: readonly TableRecord[]): number {
   const [firstRow] = selectRegularRows(rows);
   if (!firstRow) {
     throw new StatementError(
-      'No rows with a date and an amount were found. Download the statement from your bank as CSV, OFX or QIF.',
+      'No rows with a date and an amount were found. Download the statement as CSV, OFX or QIF, or save it again as CSV (UTF-8).',
     );
   }
   const index = rows.indexOf(firstRow) - 1;
@@ -57,11 +56,6 @@ export function* readCsv(text: string): Steps<Table> {
 
   const sample = (yield* sampleRecords(records)).filter(({ cells }) => hasValues(cells));
   const maxCellCount = Math.max(header.length, ...sample.map(({ cells }) => cells.length));
-  if (maxCellCount > MAX_COLUMN_COUNT) {
-    throw new StatementError(
-      `This file has more than ${MAX_COLUMN_COUNT} columns. Keep the date, description and amount, and save it again.`,
-    );
-  }
   const profiles = yield* profileColumns(header, sample, maxCellCount);
   const exportRoles = findExportRoles(header);
   const columns = exportRoles ?? assignRoles(profiles);

@@ -4,8 +4,8 @@ import { groupBy } from '../../collections/maps';
 import { readAmount } from '../cells/amounts';
 import { hasReading, readDate } from '../cells/dates';
 import { cleanCell } from '../cells/words';
-import { assertRowCount } from '../limits';
-import { forEachInSteps, type Steps } from '../steps';
+import { assertColumnCount, assertRowCount } from '../limits';
+import type { Steps } from '../steps';
 import { StatementError, type TableRecord } from '../table';
 
 const DELIMITERS = ['\t', '; ', ';', '|', ', ', ','];
@@ -59,15 +59,25 @@ function assertBalancedQuotes(
 
 /** Splits delimited text into its non-empty records. */
 export function* splitRecords(text: string): Steps<TableRecord[]> {
-  const rows: string[][] = [];
+  const records: TableRecord[] = [];
   const pausedParsers: Papa.Parser[] = [];
+  let rowCount = 0;
+
+  function addRow(rawCells: string[]): void {
+    rowCount += 1;
+    assertColumnCount(rawCells.length);
+    const cells = rawCells.map(cleanCell);
+    if (cells.some(Boolean)) records.push({ rowNumber: rowCount, cells, rawCells });
+    assertRowCount(records.length);
+  }
+
   const options = {
     delimiter: yield* findDelimiter(text),
     newline: '\n' as const,
     chunkSize: CHUNK_LENGTH,
     chunk: (result: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
-      assertBalancedQuotes(result, rows.length);
-      for (const cells of result.data) rows.push(cells);
+      assertBalancedQuotes(result, rowCount);
+      result.data.forEach(addRow);
       parser.pause();
       pausedParsers.push(parser);
     },
@@ -77,12 +87,5 @@ export function* splitRecords(text: string): Steps<TableRecord[]> {
     yield;
     pausedParsers.pop()?.resume();
   }
-
-  const records: TableRecord[] = [];
-  yield* forEachInSteps(rows, (row, index) => {
-    const cells = row.map(cleanCell);
-    if (cells.some(Boolean)) records.push({ rowNumber: index + 1, cells, rawCells: row });
-    assertRowCount(records.length);
-  });
   return records;
 }

@@ -59,7 +59,10 @@ async function runInSlices<Result>(steps: Steps<Result>): Promise<Result> {
 
 async function readFile(file: PickedFile): Promise<StatementFile> {
   assertByteCount(file.sizeBytes);
-  return { name: file.name, table: await runInSlices(readTable(await file.readBytes())) };
+  const bytes = await file.readBytes().catch(() => {
+    throw new StatementError('This file couldn’t be opened. Save it to this phone, and try again.');
+  });
+  return { name: file.name, table: await runInSlices(readTable(bytes)) };
 }
 
 export function useImportFlow(): ImportFlow {

@@ -1,3 +1,4 @@
+import type { Day } from '@waypurse/domain/calendar/day';
 import { formatDay } from '@waypurse/domain/calendar/format';
 import type { Doubt, PlannedRow, RowKind } from '@waypurse/domain/imports/plan';
 import { type Edits, setIncluded } from '@waypurse/domain/imports/review';
@@ -23,9 +24,9 @@ const DOUBT_LABELS = {
   openingBalance: 'Looks like an opening balance',
 };
 
-function describeDoubt(doubt: Doubt): string {
+function describeDoubt(doubt: Doubt, rowDate: Day): string {
   if (typeof doubt === 'string') return DOUBT_LABELS[doubt];
-  return `You may have this already: ${doubt.name ?? 'the same amount'} on ${formatDay(doubt.date)}`;
+  return `May repeat ${doubt.name ?? 'your entry'} of ${formatDay(doubt.date, rowDate)}`;
 }
 
 interface PlannedRowItemProps {
@@ -78,7 +79,7 @@ export function PlannedRowItem({
         >
           {row.doubt !== null && (
             <Text variant="caption" color="warning">
-              {describeDoubt(row.doubt)}
+              {describeDoubt(row.doubt, row.date)}
             </Text>
           )}
           {row.doubt === null && !isIncluded && (

@@ -1,5 +1,5 @@
 import type { Draft } from '@waypurse/domain/imports/draft';
-import { type ImportPlan, OMISSION_LABELS } from '@waypurse/domain/imports/plan';
+import type { ImportPlan } from '@waypurse/domain/imports/plan';
 import {
   getCategoryId,
   getKind,
@@ -16,22 +16,20 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import type { Option } from '@/components/controls/option';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { joinFacts } from '@/components/joinFacts';
 import { PanelList } from '@/components/layout/PanelList';
 import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
 import { StatTile } from '@/components/layout/StatTile';
-import { CardRow } from '@/components/rows/CardRow';
 import { Text } from '@/components/Text';
 
 import { TotalsPanel } from '../TotalsPanel';
 import type { ImportFlow } from '../useImportFlow';
 import { ImportBar } from './ImportBar';
+import { OmittedRow } from './OmittedRow';
 import { PlannedRowItem } from './PlannedRowItem';
 import { ReviewNotices } from './ReviewNotices';
 
 const PAGE_SIZE = 100;
-const MAX_PREVIEW_LENGTH = 160;
 const FILTER_OPTIONS: Option<ReviewFilter>[] = [
   { value: 'all', label: 'New' },
   { value: 'doubtful', label: 'To check' },
@@ -67,16 +65,7 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
   }
 
   function renderItem(item: ReviewItem): ReactNode {
-    if ('reason' in item) {
-      const text = joinFacts(`Row ${item.record.rowNumber}`, ...item.record.cells);
-      return (
-        <CardRow
-          title={OMISSION_LABELS[item.reason]}
-          subtitle={text.slice(0, MAX_PREVIEW_LENGTH)}
-          isMultiline
-        />
-      );
-    }
+    if ('reason' in item) return <OmittedRow omission={item} columns={draft.statement.columns} />;
     const categoryId = getCategoryId(item, edits);
     return (
       <PlannedRowItem
@@ -118,7 +107,7 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
           </Text>
         }
         footer={
-          plan.rows.length === 0 && (
+          itemCount >= items.length && (
             <Button variant="text" label="Use another file" onPress={flow.restartFlow} />
           )
         }

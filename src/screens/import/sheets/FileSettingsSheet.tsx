@@ -57,7 +57,7 @@ export function FileSettingsSheet({
         <SettingsRow
           icon="table-column"
           title="Columns"
-          subtitle="Which holds the date, amount and merchant"
+          subtitle="What each one holds"
           onPress={() => openSheet(ColumnsSheet, { statement, onChange: applyChange })}
         />
         {CONVENTION_ROWS.map(({ topic, ...row }) => {

@@ -15,14 +15,16 @@ interface ConventionAnswersProps {
   onAnswer(answer: Conventions): void;
 }
 
-/** The file's own rows, and what the first of them means under each answer. */
+/** The file's own rows, and what the first and the last of them mean under each answer. */
 export function ConventionAnswers({
   statement,
   question,
   onAnswer,
 }: ConventionAnswersProps): ReactNode {
   const { topic, examples } = question;
-  const firstCell = examples[0]?.cell ?? '';
+  const cells = [...new Set([examples[0], examples.at(-1)])].flatMap(
+    (example) => example?.cell ?? [],
+  );
   return (
     <>
       <Card>
@@ -41,7 +43,7 @@ export function ConventionAnswers({
           <CardRow
             key={value}
             title={label}
-            subtitle={`${firstCell} is ${describeReading(firstCell, value)}`}
+            subtitle={cells.map((cell) => `${cell} is ${describeReading(cell, value)}`).join('\n')}
             isMultiline
             hasChevron
             onPress={() => onAnswer({ [topic]: value })}

@@ -45,7 +45,7 @@ export function QuestionStep({ flow, draft }: { flow: ImportFlow; draft: Draft }
       <StepScreen
         {...screen}
         question={CONVENTION_QUESTIONS[question.topic]}
-        explanation="These rows from your file can be read in more than one way."
+        explanation="These rows can be read in more than one way."
       >
         <ConventionAnswers statement={statement} question={question} onAnswer={applyAnswer} />
       </StepScreen>
