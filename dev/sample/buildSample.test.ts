@@ -1,7 +1,12 @@
+import { getBudgetSummary } from '@waypurse/domain/budgets/summary';
+import { ALL_TIME } from '@waypurse/domain/calendar/day';
+import { getCashFlow } from '@waypurse/domain/incomes/cashFlow';
+import { getLeftToSpend } from '@waypurse/domain/incomes/leftToSpend';
 import { sumAmounts } from '@waypurse/domain/money/amount';
 import { DEFAULT_CATEGORIES } from '@waypurse/domain/records/defaultCategories';
 
 import { startInMemoryServer } from '../../test/server/inMemoryServer';
+import { buildLedger } from '../../test/support/ledger';
 import { TestAccount } from '../../test/support/TestAccount';
 import { createSampleAccountIfMissing, SAMPLE_LOGIN } from './account';
 import { WARNING_CATEGORY } from './budgets';
@@ -19,6 +24,12 @@ function listRows(now, table) {
     .map((entry) => entry.row);
 }
 
+function buildSampleLedger(now) {
+  const rowsByTable = {};
+  for (const { table, row } of buildSample(now).rows) (rowsByTable[table] ??= []).push(row);
+  return buildLedger(rowsByTable);
+}
+
 describe.each(INSTANTS)('at %s', (now) => {
   test('a budget of this month is between 80% and 100% spent', () => {
     const month = now.slice(0, 7);
@@ -34,6 +45,20 @@ describe.each(INSTANTS)('at %s', (now) => {
 
     expect(ratio).toBeGreaterThanOrEqual(0.8);
     expect(ratio).toBeLessThanOrEqual(1);
+  });
+
+  test('income covers the year’s spending and saving', () => {
+    const savedMinor = sumAmounts(listRows(now, 'contributions'), (row) => row.amountMinor);
+
+    expect(getCashFlow(buildSampleLedger(now), ALL_TIME).netMinor).toBeGreaterThan(savedMinor);
+  });
+
+  test('something is left to spend', () => {
+    expect(getLeftToSpend(buildSampleLedger(now), now.slice(0, 10)).leftMinor).toBeGreaterThan(0);
+  });
+
+  test('a budget has rolled over', () => {
+    expect(getBudgetSummary(buildSampleLedger(now), now.slice(0, 7)).carriedMinor).toBe(4450);
   });
 
   describe('with a server', () => {

@@ -5,12 +5,14 @@ import { assertExpensesLoaded, type Ledger, type Shard, type ShardedTable } from
 import type { Expense } from '../records/schema';
 import { compareStrings } from '../text/text';
 
-type DatedRow = Pick<Expense, 'id' | 'date' | 'createdAt'>;
+type DatedRow = Pick<Expense, 'id' | 'date' | 'createdAt'> & Partial<Pick<Expense, 'splitId'>>;
 
 export function compareNewestFirst(left: DatedRow, right: DatedRow): number {
   return (
     compareStrings(right.date, left.date) ||
     compareStrings(right.createdAt, left.createdAt) ||
+    // Keeps the parts of a split together.
+    compareStrings(right.splitId ?? right.id, left.splitId ?? left.id) ||
     compareStrings(right.id, left.id)
   );
 }

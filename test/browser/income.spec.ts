@@ -42,7 +42,7 @@ test('Home shows what is left to spend, and a tap shows the sum', async ({
   ]);
   await phone.signIn(account);
 
-  await phone.pressButton(/^Left to spend .* a day for .* £900.00$/);
+  await phone.pressButton(/^Left to spend £900.00 .* a day for/);
 
   await expect(page.getByRole('dialog', { name: 'Left to spend' })).toContainText(
     /\+£2,400.00.*−£900.00.*−£200.00.*−£400.00.*That leaves£900.00/,

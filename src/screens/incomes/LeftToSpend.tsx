@@ -1,10 +1,14 @@
 import { getLeftToSpend } from '@waypurse/domain/incomes/leftToSpend';
+import { formatMoney } from '@waypurse/domain/money/format';
 import type { ReactNode } from 'react';
 
+import { Figure } from '@/components/Figure';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { Money } from '@/components/Money';
+import { Card } from '@/components/layout/Card';
+import { Inline, Stack } from '@/components/layout/Stack';
 import { openSheet } from '@/components/overlays/overlayStore';
-import { CardRow } from '@/components/rows/CardRow';
+import { Text } from '@/components/Text';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 
@@ -19,13 +23,18 @@ export function LeftToSpend(): ReactNode {
 
   const isShort = figures.leftMinor < 0;
   return (
-    <CardRow
-      title="Left to spend"
-      subtitle={formatDailyAmount(figures, user)}
-      isMultiline
-      leading={<IconTile icon="wallet" tone={isShort ? 'negative' : 'positive'} />}
-      trailing={<Money amountMinor={figures.leftMinor} color={isShort ? 'negative' : 'text'} />}
-      onPress={() => openSheet(LeftToSpendSheet, {})}
-    />
+    <Card onPress={() => openSheet(LeftToSpendSheet, {})}>
+      <Inline>
+        <IconTile icon="wallet" tone={isShort ? 'negative' : 'positive'} />
+        <Stack gap="xxs" fill>
+          <Text variant="label">Left to spend</Text>
+          <Figure variant="figure" color={isShort ? 'negative' : 'text'}>
+            {formatMoney(figures.leftMinor, user)}
+          </Figure>
+          <Text variant="caption">{formatDailyAmount(figures, user)}</Text>
+        </Stack>
+        <Icon name="chevron-right" color="secondaryText" />
+      </Inline>
+    </Card>
   );
 }

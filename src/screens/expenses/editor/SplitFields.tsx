@@ -14,13 +14,12 @@ import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { IconButton } from '@/components/controls/IconButton';
 import { AmountField } from '@/components/fields/AmountField';
-import { CategoryField } from '@/components/fields/CategoryField';
 import { Field } from '@/components/forms/Field';
-import { FieldRow } from '@/components/forms/FieldRow';
 import { useFormContext } from '@/components/forms/FormContext';
 import { Inline, Stack } from '@/components/layout/Stack';
 import { useUser } from '@/data/ledger';
 
+import { PartCategoryChip } from './PartCategoryChip';
 import type { PurchaseValues } from './usePurchaseEditor';
 
 interface SplitProps {
@@ -80,25 +79,20 @@ export function SplitFields({ categories }: SplitProps): ReactNode {
   return (
     <Field name={SPLIT_TOTAL_FIELD} label="Split between" hint={`${status}.${vehicleNote}`}>
       {parts.map((_, index) => (
-        <Inline key={index} gap="none" align="flex-start">
+        <Inline key={index} gap="xs">
           <Stack fill>
-            <FieldRow>
-              <CategoryField
-                name={`parts.${index}.categoryId`}
-                label={`Part ${index + 1} category`}
-                isLabelHidden
-                variant="sheet"
-              />
-              <AmountField
-                name={`parts.${index}.amountMinor`}
-                label={`Part ${index + 1}`}
-                isLabelHidden
-                unit={unit}
-                placeholder={formatPlainAmount(getBlankPartAmount(totalMinor, parts) ?? 0, unit)}
-                selectTextOnFocus
-                onChangeText={() => setError(SPLIT_TOTAL_FIELD, undefined)}
-              />
-            </FieldRow>
+            <PartCategoryChip index={index} />
+          </Stack>
+          <Stack fill>
+            <AmountField
+              name={`parts.${index}.amountMinor`}
+              label={`Part ${index + 1}`}
+              isLabelHidden
+              unit={unit}
+              placeholder={formatPlainAmount(getBlankPartAmount(totalMinor, parts) ?? 0, unit)}
+              selectTextOnFocus
+              onChangeText={() => setError(SPLIT_TOTAL_FIELD, undefined)}
+            />
           </Stack>
           <IconButton
             icon="close"

@@ -11,10 +11,16 @@ import { spacing } from '@/themes/tokens';
 
 export function DayHeading({ day, totalMinor }: Pick<DayGroup, 'day' | 'totalMinor'>): ReactNode {
   const today = useToday();
+  const isInflow = totalMinor < 0;
   return (
     <Inline accessible role="heading" justify="space-between" wrap style={styles.heading}>
       <Text variant="label">{formatRelativeDay(day, today)}</Text>
-      <Money amountMinor={totalMinor} variant="strongCaption" color="secondaryText" />
+      <Money
+        amountMinor={Math.abs(totalMinor)}
+        isInflow={isInflow}
+        variant="strongCaption"
+        color={isInflow ? 'positive' : 'secondaryText'}
+      />
     </Inline>
   );
 }
