@@ -8,7 +8,7 @@ async function promptForPermission(): Promise<void> {
   const isAllowed = await showSystemPrompt({
     icon: 'bell-ring',
     title: 'Allow Waypurse to send notifications?',
-    message: 'In a browser, they appear at the top of this page.',
+    message: 'They appear at the top of this page.',
     acceptLabel: 'Allow',
     declineLabel: "Don't allow",
   });

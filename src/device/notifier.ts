@@ -4,7 +4,7 @@ import type { Instant } from '@waypurse/domain/calendar/instant';
 export const BRIEFING_NOTIFICATION = {
   id: 'briefing',
   title: 'Your daily briefing',
-  body: 'See how your month is going, and what’s due.',
+  body: 'See how your month is going.',
 };
 
 export interface ReminderNotification {

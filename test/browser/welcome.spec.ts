@@ -20,10 +20,10 @@ test('the welcome card leads to a first expense and budget, then disappears', as
 test('a dismissed welcome card stays hidden after a restart', async ({ page, phone, account }) => {
   await phone.signIn(account);
   await phone.pressButton('Hide getting started');
-  await expect(page.getByText('Welcome to Waypurse')).toBeHidden();
+  await expect(page.getByText('Let’s get started')).toBeHidden();
 
   await phone.restartApp();
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-  await expect(page.getByText('Welcome to Waypurse')).toBeHidden();
+  await expect(page.getByText('Let’s get started')).toBeHidden();
 });

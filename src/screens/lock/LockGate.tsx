@@ -44,7 +44,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
         id="private-content"
         aria-hidden={isHidden}
         collapsable={false}
-        style={[styles.fill, isHidden && styles.hidden]}
+        // The cover alone leaves fields active: iOS password autofill also leaves the foreground.
+        style={[styles.fill, !isUnlocked && styles.locked]}
         {...(!isUnlocked && KEYBOARD_BLOCKERS)}
       >
         {children}
@@ -57,5 +58,5 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // `display: 'none'` would discard the native views and the measurements of lists and sheets.
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  locked: { opacity: 0, pointerEvents: 'none' },
 });

@@ -28,7 +28,7 @@ export function GettingStarted(): ReactNode {
       <StepCard
         stepNumber={2}
         icon="chart-donut"
-        title="Now give your month a limit"
+        title="Now set a limit"
         message="Pick one category to watch, and you’ll be warned here before it runs out."
         onDismiss={dismissCard}
       >
@@ -40,7 +40,7 @@ export function GettingStarted(): ReactNode {
     <StepCard
       stepNumber={hasBudget ? 2 : 1}
       icon="receipt-text-plus"
-      title="Welcome to Waypurse"
+      title="Let’s get started"
       message="Log what you spend, and this page shows how your month is going."
       onDismiss={dismissCard}
     >

@@ -38,7 +38,7 @@ export function LockLayout({ icon, title, message, children }: LockLayoutProps):
           </Stack>
         </Stack>
         <Arch />
-        <Stack gap="xxl" style={styles.body}>
+        <Stack gap="xl" style={styles.body}>
           <Stack gap="sm">
             <Text
               role="heading"
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.panel,
   },
   ring: {
-    padding: spacing.xl,
+    padding: spacing.lg,
     borderWidth: borderWidth.container,
     borderRadius: radius.pill,
     borderColor: colors.archLine,
