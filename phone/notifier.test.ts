@@ -1,7 +1,10 @@
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { getNativeModule } from '../test/phone/support/nativeModules';
 import { createNotifier } from './notifier';
+
+// The preset reports Expo Go, in which the library warns on import.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 // Only the native modules are mocked, so the library's own JavaScript runs.
 const permissions = getNativeModule('ExpoNotificationPermissionsModule');
@@ -108,7 +111,7 @@ test.each([
   const listener = jest.fn();
   const unsubscribe = notifier.subscribeToTaps(listener);
 
-  emitter.emit('onDidReceiveNotificationResponse', buildResponse(data));
+  DeviceEventEmitter.emit('onDidReceiveNotificationResponse', buildResponse(data));
   unsubscribe();
 
   expect(listener.mock.calls).toEqual([[{ reminderId }]]);

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getLocalPath } from '@/files/localCopies';
+
 import { createFixtures } from './support/fixtures';
 import type { TestDevice } from './support/testDevice';
 
@@ -9,14 +11,18 @@ async function openSettings() {
   await phone.signIn(account);
   await waitFor(() => expect(phone.device.notifier.scheduled.size).toBe(2));
   await phone.pressButton('Settings');
+  const [user] = await account.fetchRows('users');
+  const receiptPath = getLocalPath(user.id, { id: 'receipt', mimeType: 'application/pdf' });
+  await phone.device.files.writeFile(receiptPath, new Uint8Array(1));
   return { phone, account };
 }
 
-function listStoredKeys({ storage, secrets, notifier }: TestDevice) {
-  return [...storage.values.keys(), ...secrets.values.keys(), ...notifier.scheduled.keys()];
+function listStoredKeys({ storage, secrets, files, notifier }: TestDevice) {
+  const stores = [storage.values, secrets.values, files.storedFiles, notifier.scheduled];
+  return stores.flatMap((store) => [...store.keys()]);
 }
 
-test('signing out leaves no record, secret or notification on the phone', async () => {
+test('signing out leaves no record, secret, file or notification on the phone', async () => {
   const { phone } = await openSettings();
 
   await phone.pressButton('Sign out');
