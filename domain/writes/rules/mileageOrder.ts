@@ -1,10 +1,49 @@
+import type { Day } from '../../calendar/day';
 import { formatDay } from '../../calendar/format';
-import { getOrInsert } from '../../collections/maps';
+import { getOrInsert, groupBy } from '../../collections/maps';
 import type { MileageLog } from '../../records/schema';
 import { RecordError } from '../../records/validation';
-import { formatInteger } from '../../text/text';
+import { compareStrings, formatInteger } from '../../text/text';
 import type { RecordSet } from '../write';
 import { type AppliedWrite, selectWrites } from './appliedWrite';
+
+/** The readings that limit those of one day. */
+interface DayBounds {
+  highestEarlier?: MileageLog;
+  /** Among the day's readings that this action did not write. */
+  highestSameDay?: MileageLog;
+  lowestLater?: MileageLog;
+}
+
+function pickHigher(left?: MileageLog, right?: MileageLog): MileageLog | undefined {
+  if (!left || !right) return left ?? right;
+  return left.reading > right.reading ? left : right;
+}
+
+function pickLower(left?: MileageLog, right?: MileageLog): MileageLog | undefined {
+  if (!left || !right) return left ?? right;
+  return left.reading < right.reading ? left : right;
+}
+
+/** Computed once a vehicle, so that an action of thousands of readings is not quadratic. */
+function getBoundsByDay(logs: MileageLog[], writtenIds: ReadonlySet<string>): Map<Day, DayBounds> {
+  logs.sort((left, right) => compareStrings(left.date, right.date) || left.reading - right.reading);
+  const days = [...groupBy(logs, (log) => log.date)];
+  const boundsByDay = new Map<Day, DayBounds>();
+
+  let highestEarlier: MileageLog | undefined;
+  for (const [day, dayLogs] of days) {
+    const highestSameDay = dayLogs.findLast((log) => !writtenIds.has(log.id));
+    boundsByDay.set(day, { highestEarlier, highestSameDay });
+    highestEarlier = pickHigher(highestEarlier, dayLogs.at(-1));
+  }
+  let lowestLater: MileageLog | undefined;
+  for (const [day, dayLogs] of days.reverse()) {
+    boundsByDay.set(day, { ...boundsByDay.get(day), lowestLater });
+    lowestLater = pickLower(lowestLater, dayLogs.at(0));
+  }
+  return boundsByDay;
+}
 
 function createOrderError(comparison: 'lower' | 'higher', other: MileageLog): RecordError {
   return new RecordError('invalid_field', {
@@ -23,25 +62,18 @@ export function assertMileageOrder(
 ): void {
   const writes = selectWrites(records, appliedWrites, 'mileage-logs');
   const writtenIds = new Set(writes.map(({ write }) => write.row.id));
-  const logsByVehicle = new Map<string, MileageLog[]>();
+  const boundsByVehicle = new Map<string, Map<Day, DayBounds>>();
 
   for (const { current, previous } of writes) {
     if (!current) continue;
     const { vehicleId, date, reading } = current;
-    const logs = getOrInsert(logsByVehicle, vehicleId, () =>
-      records
-        .findRows('mileage-logs', 'vehicleId', vehicleId)
-        .sort((left, right) => left.reading - right.reading),
+    const boundsByDay = getOrInsert(boundsByVehicle, vehicleId, () =>
+      getBoundsByDay(records.findRows('mileage-logs', 'vehicleId', vehicleId), writtenIds),
     );
-    const isEarlier = (other: MileageLog): boolean =>
-      other.date < date ||
-      (other.date === date && previous?.date !== date && !writtenIds.has(other.id));
-
-    const highestEarlier = logs.findLast(isEarlier);
-    if (highestEarlier && reading < highestEarlier.reading) {
-      throw createOrderError('lower', highestEarlier);
-    }
-    const lowestLater = logs.find((other) => other.date > date);
+    const { highestEarlier, highestSameDay, lowestLater } = boundsByDay.get(date) ?? {};
+    const isNewToDay = previous?.date !== date;
+    const lowerBound = isNewToDay ? pickHigher(highestEarlier, highestSameDay) : highestEarlier;
+    if (lowerBound && reading < lowerBound.reading) throw createOrderError('lower', lowerBound);
     if (lowestLater && reading > lowestLater.reading) throw createOrderError('higher', lowestLater);
   }
 }
