@@ -11,7 +11,6 @@ import { DayField } from '@/components/fields/DayField';
 import { IntegerField } from '@/components/fields/IntegerField';
 import { TextField } from '@/components/fields/TextField';
 import { CollapsibleFields } from '@/components/forms/CollapsibleFields';
-import { FieldRow } from '@/components/forms/FieldRow';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { type EditorProps, useRecordEditor } from '@/components/forms/useRecordEditor';
 import { Text } from '@/components/Text';
@@ -55,17 +54,15 @@ export function VehicleEditor(props: EditorProps<'vehicles'>): ReactNode {
         hint={isUnitChanged ? 'Readings keep their numbers. Nothing is converted.' : undefined}
       />
       {!isEditing && <IntegerField name="reading" label="Odometer today" isOptional />}
-      <FieldRow>
-        <DayField name="purchaseDate" label="Bought on" isOptional />
-        <AmountField name="purchasePriceMinor" label="Price" isOptional />
-      </FieldRow>
+      <DayField name="purchaseDate" label="Purchase date" isOptional />
+      <AmountField name="purchasePriceMinor" label="Purchase price" isOptional />
       {isEditing && (
         <CollapsibleFields
           label={saleDate ? 'Sale' : 'Sold it?'}
           summary={saleDate ? `Sold on ${formatDay(saleDate)}` : 'Add the date and price'}
           fieldNames={SALE_FIELD_NAMES}
         >
-          <DayField name="saleDate" label="Sold on" isOptional />
+          <DayField name="saleDate" label="Sale date" isOptional />
           <AmountField name="salePriceMinor" label="Sale price" isOptional />
           <Text variant="caption">
             A sold vehicle is archived with its whole history. Clear both to bring it back.

@@ -54,13 +54,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
     >
       {!isSold(vehicle) && (
         <Inline gap="sm" align="stretch">
-          <Button
-            fill
-            isCompact
-            icon="plus"
-            label="Add a cost"
-            onPress={() => addCost(ledger, id)}
-          />
+          <Button fill isCompact label="Add a cost" onPress={() => addCost(ledger, id)} />
           <Button
             fill
             isCompact

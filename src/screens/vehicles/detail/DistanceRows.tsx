@@ -6,9 +6,9 @@ import type { VehicleSummary } from '@waypurse/domain/vehicles/summary';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/IconTile';
+import { joinFacts } from '@/components/joinFacts';
 import { ListRow } from '@/components/rows/ListRow';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { Text } from '@/components/Text';
 import { useToday } from '@/data/clock';
 import { useUser } from '@/data/ledger';
 
@@ -24,26 +24,20 @@ export function DistanceRows({ summary }: { summary: VehicleSummary }): ReactNod
   return (
     <RowGroup>
       <ListRow
-        title="Odometer"
-        subtitle={latestReading ? formatRelativeDay(latestReading.date, today) : 'No readings yet'}
+        title={latestReading ? formatDistance(latestReading.reading, unit) : 'No readings yet'}
+        subtitle={joinFacts(
+          'Odometer',
+          latestReading && formatRelativeDay(latestReading.date, today),
+        )}
         leading={<IconTile icon="counter" />}
-        trailing={
-          <Text variant="rowAmount">
-            {latestReading ? formatDistance(latestReading.reading, unit) : '—'}
-          </Text>
-        }
         hasChevron
+        isMultiline
         onPress={() => navigation.navigate('VehicleMileage', { id: vehicle.id })}
       />
       <ListRow
-        title={`Cost per ${UNIT_NAMES[unit]}`}
-        subtitle={
-          rate
-            ? `${rate} a ${UNIT_NAMES[unit]} over ${formatDistance(distance, unit)}`
-            : 'Needs two different readings'
-        }
+        title={rate ? `${rate} a ${UNIT_NAMES[unit]} over ${formatDistance(distance, unit)}` : '—'}
+        subtitle={joinFacts(`Cost per ${UNIT_NAMES[unit]}`, !rate && 'Needs two readings')}
         leading={<IconTile icon="road-variant" />}
-        trailing={<Text variant="rowAmount">{rate ?? '—'}</Text>}
         isMultiline
       />
     </RowGroup>

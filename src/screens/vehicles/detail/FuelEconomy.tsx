@@ -1,5 +1,5 @@
-import { formatDay, formatShortMonth } from '@waypurse/domain/calendar/format';
-import { getCalendarMonth } from '@waypurse/domain/calendar/month';
+import type { Day } from '@waypurse/domain/calendar/day';
+import { formatDay } from '@waypurse/domain/calendar/format';
 import type { Vehicle } from '@waypurse/domain/records/schema';
 import { ECONOMY_UNITS } from '@waypurse/domain/records/tables/vehicles';
 import { ECONOMY_UNIT_LABELS, formatEconomy, getEconomy } from '@waypurse/domain/vehicles/economy';
@@ -24,6 +24,10 @@ import { SectionHint } from './SectionHint';
 
 const MAX_POINT_COUNT = 12;
 const UNIT_OPTIONS = ECONOMY_UNITS.map((value) => ({ value, label: ECONOMY_UNIT_LABELS[value] }));
+
+function formatDayWithoutYear(day: Day): string {
+  return formatDay(day, day);
+}
 
 export function FuelEconomy({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const commit = useCommit();
@@ -50,7 +54,7 @@ export function FuelEconomy({ vehicle }: { vehicle: Vehicle }): ReactNode {
       formatDay(point.cost.date),
       formatDistance(point.distance, vehicle.odometerUnit),
     ),
-    label: formatShortMonth(getCalendarMonth(point.cost.date)),
+    label: formatDayWithoutYear(point.cost.date),
     values: [point.value],
     onPress: () => openSheet(ExpenseEditor, { initial: { id: point.cost.id } }),
   }));

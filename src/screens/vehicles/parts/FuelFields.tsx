@@ -36,7 +36,7 @@ export function FuelFields(): ReactNode {
         <TypedField
           name="fuelQuantityMilli"
           label="Quantity"
-          isOptional
+          placeholder="Optional"
           codec={QUANTITY_CODEC}
           inputMode="decimal"
         />
