@@ -5,6 +5,7 @@ import { findRow, type Ledger, listRows } from '@waypurse/domain/ledger/ledger';
 import type { FileStorage } from '@/device/files';
 import type { Account } from '@/sync/account';
 import type { LocalValue } from '@/sync/LocalValues';
+import { queueQuery } from '@/sync/queries';
 import { Mutex } from '@/sync/scheduling';
 
 import { getLocalPath, removeCopiesExcept } from './localCopies';
@@ -20,6 +21,8 @@ export const UPLOADS: LocalValue<readonly Upload[]> = { name: 'uploads', default
 export class UploadQueue {
   private readonly mutex = new Mutex();
   private cleanupSuspensionCount = 0;
+  /** The ids of the files that may have a local copy. Null until the directory has been listed. */
+  private knownFileIds: Set<string> | null = null;
 
   constructor(
     private readonly account: Account,
@@ -34,6 +37,7 @@ export class UploadQueue {
   addFiles(files: readonly { record: FileRecord; content: Uint8Array }[]): Promise<void> {
     return this.mutex.runExclusive(async () => {
       for (const { record, content } of files) {
+        this.knownFileIds?.add(record.row.id);
         await this.storage.writeFile(getLocalPath(this.account.userId, record.row), content);
       }
       const addedIds = new Set(files.map(({ record }) => record.row.id));
@@ -86,11 +90,20 @@ export class UploadQueue {
       ...this.listOrphans(confirmed),
     ].map(({ row }) => row.id);
     if (obsoleteIds.length > 0) await this.removeUploads(obsoleteIds);
+    await this.removeUnreferencedCopies(confirmed);
+  }
 
-    await removeCopiesExcept(this.storage, this.account.userId, [
+  /** A cleanup follows every save, so it lists the directory only if a file's row has gone. */
+  private async removeUnreferencedCopies(confirmed: Ledger): Promise<void> {
+    const rows = [
       ...FILE_TABLES.flatMap((table) => listRows(confirmed, table)),
       ...this.listUploads().map(({ row }) => row),
-    ]);
+    ];
+    const ids = new Set(rows.map(({ id }) => id));
+    if (!this.knownFileIds || [...this.knownFileIds].some((id) => !ids.has(id))) {
+      await removeCopiesExcept(this.storage, this.account.userId, rows);
+    }
+    this.knownFileIds = ids;
   }
 
   /** A parent with a pending or refused write may yet exist, so its uploads are not orphans. */
@@ -98,9 +111,9 @@ export class UploadQueue {
     if (this.cleanupSuspensionCount > 0) return [];
     const candidates = this.listUploads().filter((upload) => !hasParent(confirmed, upload));
     if (candidates.length === 0) return [];
-    const queuedRowIds = new Set(
-      this.account.store.listEntries().flatMap(({ writes }) => writes.map(({ row }) => row.id)),
-    );
+    // Published together with `confirmed`. The store's own list drops an entry slightly earlier.
+    const entries = this.account.queryClient.getQueryData(queueQuery.queryKey) ?? [];
+    const queuedRowIds = new Set(entries.flatMap(({ writes }) => writes.map(({ row }) => row.id)));
     return candidates.filter(({ table, row }) => !queuedRowIds.has(getParentLink(table, row).id));
   }
 }

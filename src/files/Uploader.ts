@@ -4,7 +4,7 @@ import { isTombstone } from '@waypurse/domain/records/rows';
 import { deleteRow } from '@waypurse/domain/writes/changes';
 import { createStore } from 'zustand';
 
-import { isRefusal } from '@/api/errors';
+import { isRefusal, NetworkError } from '@/api/errors';
 import { describeRequestError } from '@/auth/describeRequestError';
 import type { FileStorage } from '@/device/files';
 import type { Account } from '@/sync/account';
@@ -20,6 +20,12 @@ const MISSING_COPY_MESSAGE = 'This phone no longer has the file. Delete it and a
 /** The state of an upload's latest attempt. */
 export type Transfer =
   { status: 'sending'; fraction: number } | { status: 'failed'; message: string };
+
+function describeUploadError(error: unknown): string {
+  return error instanceof NetworkError
+    ? 'No connection. It’s safe on this phone.'
+    : describeRequestError(error).message;
+}
 
 /** Sends queued files one at a time, independently of the write queue. */
 export class Uploader {
@@ -110,7 +116,7 @@ export class Uploader {
       } catch (error) {
         this.setTransfer(upload, {
           status: 'failed',
-          message: describeRequestError(error).message,
+          message: describeUploadError(error),
         });
         this.scheduleRetry();
       }

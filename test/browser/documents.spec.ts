@@ -79,6 +79,7 @@ test('an upload that is cut off survives a restart, and completes later', async 
 test('a document that another phone has opened once is shared offline, byte for byte', async ({
   phone,
   secondPhone,
+  server,
   account,
 }) => {
   await addDocument(phone, { name: 'Scan.png', buffer: PNG_CONTENT });
@@ -88,7 +89,7 @@ test('a document that another phone has opened once is shared offline, byte for 
   await secondPhone.pressButton(/^Scan/);
   await expect(secondPhone.page.getByRole('button', { name: 'Share' })).toBeEnabled();
 
-  await secondPhone.goOffline();
+  await secondPhone.page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
   await secondPhone.restartApp();
   await openVehicle(secondPhone);
   await secondPhone.pressButton(/^Scan/);

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_FILE_BYTES } from '@waypurse/domain/records/tables/files';
 import { createRow, deleteRow } from '@waypurse/domain/writes/changes';
 
 import { ApiError, NetworkError } from '@/api/errors';
+import { createHttpTransport } from '@/api/transport';
 
+import { NetworkLink } from '../phone/support/NetworkLink';
+import { createPdf } from '../server/sampleRows';
 import { REQUIRED_VALUES } from '../support/ledger';
 import { setUpPhones } from '../sync/setUpPhones';
 import { startUploads } from './startUploads';
@@ -66,6 +70,25 @@ test('a retry after a lost reply does not duplicate the file', async () => {
 
   expect(phone.requestedUrls.filter((url) => url === '/attachments')).toHaveLength(2);
   expect(await fetchAttachments()).toHaveLength(1);
+});
+
+test('a connection that is cut mid-upload loses nothing', async () => {
+  const link = new NetworkLink(context.server.url);
+  const baseURL = await link.open();
+  const onUploadProgress = () => link.setConnected(false);
+  interceptUrl('/attachments', (_forward, request) =>
+    createHttpTransport(baseURL)({ ...request, onUploadProgress }),
+  );
+  const { row } = await uploads.attachPdf(expenseId, createPdf(MAX_FILE_BYTES));
+  await uploads.uploader.processQueue();
+  const transfer = uploads.uploader.transfers.getState()[row.id];
+  await link.close();
+  phone.goOnline();
+
+  await uploads.flushQueues();
+
+  expect(transfer.status).toBe('failed');
+  expect(await fetchAttachments()).toMatchObject([{ sizeBytes: MAX_FILE_BYTES }]);
 });
 
 test('a failed upload is retried after the backoff', async () => {

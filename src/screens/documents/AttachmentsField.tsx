@@ -30,7 +30,7 @@ export function AttachmentsField({ parent }: { parent: AttachmentParent }): Reac
   useEffect(() => queue.suspendCleanup(), [queue]);
 
   return (
-    <Field name={FIELD_NAME} label="Attachments" isOptional>
+    <Field name={FIELD_NAME} label="Attachments">
       {records.length > 0 && <FileList records={records} />}
       <Button
         isCompact
