@@ -34,3 +34,15 @@ jest.mock('react-native/Libraries/AppState/NativeAppState', () => ({
   addListener: () => {},
   removeListeners: () => {},
 }));
+
+// This library treats Expo's UTF-8-only TextDecoder as a complete one if Buffer is a global.
+// Hermes has no Buffer, so the library loads here without one too.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});
