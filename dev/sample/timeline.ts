@@ -20,7 +20,7 @@ const ENTRIES: SampleEntry[] = [
   ['immigration', 'Settled in the UK for good', -540, null],
   ['family', 'Adopted Biscuit', -830, null, 'A beagle with opinions.'],
   ['travel', 'Three weeks in Japan', -1180, -1160],
-  ['employment', 'Designer at Oxbow Studio', -1890, -290],
+  ['employment', 'Designer at Oxbow Studio', -1890, -230],
   ['education', 'MA in Graphic Design', -2660, -1960],
   ['immigration', 'Moved to Eldermere', -2675, null, 'Two suitcases and a student visa.'],
 ];

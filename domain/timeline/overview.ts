@@ -4,6 +4,8 @@ import { TIMELINE_KINDS } from '../records/tables/timeline';
 import type { TimelineItem, TimelineKind } from './items';
 
 const MAX_TICK_COUNT = 5;
+/** A label starts at its tick, and needs room after it. */
+const MAX_TICK_POSITION = 0.9;
 
 /** Each position is a fraction of the axis, which spans whole years and includes today. */
 export interface TimelineOverview {
@@ -32,11 +34,10 @@ export function buildTimelineOverview(
 
   const yearCount = lastYear - firstYear + 1;
   const tickInterval = Math.ceil(yearCount / MAX_TICK_COUNT);
-  // A label starts at its tick, so the last tick must leave a whole interval after it.
-  const ticks = Array.from({ length: Math.floor(yearCount / tickInterval) }, (_, index) => {
+  const ticks = Array.from({ length: Math.ceil(yearCount / tickInterval) }, (_, index) => {
     const year = firstYear + index * tickInterval;
     return { year, position: getPosition(getYearRange(year).start) };
-  });
+  }).filter(({ position }) => position <= MAX_TICK_POSITION);
 
   const itemsByKind = groupBy(laneItems, ({ kind }) => kind);
   const lanes = TIMELINE_KINDS.map((kind) => ({

@@ -4,7 +4,7 @@ import { buildLedger } from '../../test/support/ledger';
 import { addDays } from '../calendar/day';
 import { filterExpenses } from '../expenses/filters';
 import { DEFAULT_CATEGORIES } from '../records/defaultCategories';
-import { getRangeBreakdown } from './spending';
+import { getRangeBreakdown, precedesRecords } from './spending';
 
 test('categories are ranked by all their spending, events included', () => {
   const ledger = buildLedger({
@@ -41,4 +41,11 @@ test('the total of any range equals that of the expense list', () => {
     }),
     { seed: 5 },
   );
+});
+
+test.each([
+  ['2026-05-31', true],
+  ['2026-06-01', false],
+])('with a first expense in June, whether %s precedes the records is %s', (day, expected) => {
+  expect(precedesRecords(buildLedger({ expenses: [{ date: '2026-06-15' }] }), day)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { type DayRange, isInRange } from '../calendar/day';
+import { type Day, type DayRange, isInRange } from '../calendar/day';
 import { getCalendarMonth } from '../calendar/month';
 import {
   buildCategoryBreakdown,
@@ -29,4 +29,12 @@ export function getRangeBreakdown(ledger: Ledger, range: DayRange): CategoryBrea
     monthTotals.forEach((amountMinor, categoryId) => addToTotal(totals, categoryId, amountMinor));
   }
   return buildCategoryBreakdown(ledger, totals);
+}
+
+/** Whether `day` is before the month of the first expense, so that its spending is unknown. */
+export function precedesRecords(ledger: Ledger, day: Day): boolean {
+  const dayMonth = getCalendarMonth(day);
+  return [...ledger.tables.expenses].every(
+    ([month, shard]) => shard.size === 0 || month > dayMonth,
+  );
 }

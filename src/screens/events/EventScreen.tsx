@@ -5,20 +5,22 @@ import { getEventRange } from '@waypurse/domain/events/schedule';
 import type { LifeEvent } from '@waypurse/domain/records/schema';
 import type { ReactNode } from 'react';
 
-import { CategoryBreakdownSection } from '@/components/CategoryBreakdownSection';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
+import { joinFacts } from '@/components/joinFacts';
 import { RecordScreen } from '@/components/layout/RecordScreen';
 import { Section } from '@/components/layout/Section';
 import { Inline } from '@/components/layout/Stack';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useLedger } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
+import { CategoryBreakdownSection } from '@/screens/categories/CategoryBreakdownSection';
 import { Attachments } from '@/screens/documents/Attachments';
 import { ExpenseEditor } from '@/screens/expenses/ExpenseEditor';
 import { ExpenseList } from '@/screens/expenses/ExpenseList';
 
 import { EventEditor } from './EventEditor';
+import { EVENT_APPEARANCES } from './eventTypes';
 import { LinkExpensesSheet } from './LinkExpensesSheet';
 import { EventReminders } from './parts/EventReminders';
 import { EventSummary } from './parts/EventSummary';
@@ -40,7 +42,10 @@ function EventDetail({ event }: { event: LifeEvent }): ReactNode {
   return (
     <ExpenseList
       title={event.name}
-      subtitle={formatDayRange(getEventRange(event))}
+      subtitle={joinFacts(
+        EVENT_APPEARANCES[event.type].label,
+        formatDayRange(getEventRange(event)),
+      )}
       actions={
         <IconButton
           icon="pencil"

@@ -57,7 +57,7 @@ export function LinkExpensesSheet({ event }: { event: LifeEvent }): ReactNode {
   return (
     <Sheet
       title="Link expenses"
-      subtitle={`They move from everyday spending to ${event.name}.`}
+      subtitle={`To ${event.name}`}
       isFullHeight
       hasUnsavedInput={selection.size > 0}
       toolbar={

@@ -8,8 +8,8 @@ import { RecentDayField } from '@/components/fields/RecentDayField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { type EditorProps, useRecordEditor } from '@/components/forms/useRecordEditor';
 import { joinFacts } from '@/components/joinFacts';
-import { Keypad } from '@/components/keypad/Keypad';
 import { KeypadAmountField } from '@/components/keypad/KeypadAmountField';
+import { useKeypad } from '@/components/keypad/useKeypad';
 import { useToday } from '@/data/clock';
 import { useRow, useUser } from '@/data/ledger';
 
@@ -33,7 +33,7 @@ export function ContributionEditor(props: ContributionEditorProps): ReactNode {
     startsAsWithdrawal ?? (initial?.amountMinor ?? 0) < 0,
   );
 
-  const { sheetProps } = useRecordEditor('contributions', props, {
+  const { form, sheetProps } = useRecordEditor('contributions', props, {
     noun: isWithdrawal ? 'withdrawal' : 'contribution',
     getName: ({ amountMinor }) =>
       joinFacts(goal?.name, amountMinor !== null && formatMoney(amountMinor, user)),
@@ -55,20 +55,22 @@ export function ContributionEditor(props: ContributionEditorProps): ReactNode {
       return [deleteRow('contributions', id)];
     },
   });
+  const keypad = useKeypad(form, user);
+
+  function changeDirection(nextIsWithdrawal: boolean): void {
+    setIsWithdrawal(nextIsWithdrawal);
+    form.setError('amountMinor', undefined);
+  }
 
   return (
-    <FormSheet
-      {...sheetProps}
-      subtitle={goal?.name}
-      keypad={<Keypad name="amountMinor" unit={user} />}
-    >
+    <FormSheet {...sheetProps} subtitle={goal?.name} {...keypad.sheetProps}>
       <ChoiceField
         name="isWithdrawal"
         label="Kind"
         isLabelHidden
         variant="segments"
         options={DIRECTION_OPTIONS}
-        onChange={setIsWithdrawal}
+        onChange={changeDirection}
       />
       <KeypadAmountField name="amountMinor" label="Amount" unit={user} />
       <RecentDayField name="date" label="Date" isLabelHidden />

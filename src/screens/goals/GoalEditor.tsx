@@ -40,16 +40,14 @@ export function GoalEditor(props: EditorProps<'savings-goals'>): ReactNode {
         <AmountField name="targetMinor" label="Target" />
         <AmountField name="openingMinor" label="Already saved" />
       </FieldRow>
-      <FieldRow>
-        <DayField name="startDate" label="Start date" />
-        <DayField
-          name="targetDate"
-          label="By"
-          isOptional
-          placeholder="Any time"
-          suggestedDay={addMonthsToDay(form.values.startDate ?? today, 12)}
-        />
-      </FieldRow>
+      <DayField name="startDate" label="Start date" />
+      <DayField
+        name="targetDate"
+        label="Target date"
+        isOptional
+        placeholder="Any time"
+        suggestedDay={addMonthsToDay(form.values.startDate ?? today, 12)}
+      />
     </FormSheet>
   );
 }

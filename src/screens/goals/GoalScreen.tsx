@@ -68,7 +68,20 @@ function GoalDetail({ goal }: { goal: SavingsGoal }): ReactNode {
       items={contributions}
       getKey={({ id }) => id}
       renderItem={(contribution) => <ContributionRow contribution={contribution} />}
-      footer={!isArchived && <Button variant="text" icon="archive-outline" {...archiveAction} />}
+      footer={
+        <>
+          {goal.openingMinor > 0 && (
+            <CardRow
+              title="Already saved"
+              subtitle={`Before ${formatDay(goal.startDate, today)}`}
+              leading={<IconTile icon="piggy-bank" size="sm" />}
+              trailing={<Money amountMinor={goal.openingMinor} />}
+              onPress={editGoal}
+            />
+          )}
+          {!isArchived && <Button variant="text" icon="archive-outline" {...archiveAction} />}
+        </>
+      }
     >
       {isArchived ? (
         <Banner
@@ -104,17 +117,7 @@ function GoalDetail({ goal }: { goal: SavingsGoal }): ReactNode {
         caption={
           contributions.length === 0 ? 'Contributions and withdrawals will appear here.' : undefined
         }
-      >
-        {goal.openingMinor === 0 ? undefined : (
-          <CardRow
-            title="Already saved"
-            subtitle={`Before ${formatDay(goal.startDate, today)}`}
-            leading={<IconTile icon="piggy-bank" size="sm" />}
-            trailing={<Money amountMinor={goal.openingMinor} />}
-            onPress={editGoal}
-          />
-        )}
-      </Section>
+      />
     </PanelList>
   );
 }

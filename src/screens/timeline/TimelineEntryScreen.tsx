@@ -10,7 +10,6 @@ import { getRangeBreakdown } from '@waypurse/domain/timeline/spending';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
-import { CategoryBreakdownSection } from '@/components/CategoryBreakdownSection';
 import { IconButton } from '@/components/controls/IconButton';
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { RecordScreen } from '@/components/layout/RecordScreen';
@@ -22,6 +21,7 @@ import { Text } from '@/components/Text';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
+import { CategoryBreakdownSection } from '@/screens/categories/CategoryBreakdownSection';
 import { Attachments } from '@/screens/documents/Attachments';
 import { ExpenseList } from '@/screens/expenses/ExpenseList';
 
@@ -81,8 +81,8 @@ function EntryDetail({ entry }: { entry: TimelineEntry }): ReactNode {
     >
       {entry.note !== null && <Text selectable>{entry.note}</Text>}
       {comparison && <ComparisonSection comparison={comparison} />}
-      <Attachments timelineEntryId={id} />
       <CategoryBreakdownSection lines={lines} filter={range} />
+      <Attachments timelineEntryId={id} />
       <Section
         title="Expenses"
         caption={expenses.length === 0 ? 'Nothing is recorded in these dates.' : undefined}

@@ -11,7 +11,6 @@ import { PendingIcon } from '@/components/sync/PendingIcon';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 
-import { EVENT_APPEARANCES } from '../eventTypes';
 import { EventBar } from './EventBar';
 
 export function EventSummary({ event }: { event: LifeEvent }): ReactNode {
@@ -37,10 +36,7 @@ export function EventSummary({ event }: { event: LifeEvent }): ReactNode {
       </HeadlineTile>
       <StatRow>
         <StatTile label="Budget" value={budget ? formatMoney(budget.limitMinor, user) : '—'} />
-        <StatTile
-          label={EVENT_APPEARANCES[event.type].label}
-          value={describeEventTiming(event, today)}
-        />
+        <StatTile label="When" value={describeEventTiming(event, today)} />
       </StatRow>
     </>
   );

@@ -3,7 +3,7 @@ import { listEventExpenses } from '@waypurse/domain/events/links';
 import type { LifeEvent, TimelineEntry } from '@waypurse/domain/records/schema';
 import { compareSpendingAroundEntry } from '@waypurse/domain/timeline/comparison';
 import { getEntryRange, type TimelineItem } from '@waypurse/domain/timeline/items';
-import { getRangeBreakdown } from '@waypurse/domain/timeline/spending';
+import { getRangeBreakdown, precedesRecords } from '@waypurse/domain/timeline/spending';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { CategoryStrip } from '@/components/CategoryStrip';
@@ -36,7 +36,8 @@ function EntryFigures({ entry }: { entry: TimelineEntry }): ReactNode {
   const range = getEntryRange(entry, today);
   const { totalMinor, lines } = getRangeBreakdown(ledger, range);
   const comparison = compareSpendingAroundEntry(ledger, entry, today);
-  if (lines.length === 0 && !comparison) return null;
+  const isPlanned = range.start > today && lines.length === 0;
+  if (isPlanned || precedesRecords(ledger, range.end)) return null;
   return (
     <Stack gap="sm">
       <CategoryStrip lines={lines} />

@@ -3,13 +3,13 @@ import type { CategoryBreakdown } from '@waypurse/domain/categories/breakdown';
 import type { ExpenseFilter } from '@waypurse/domain/expenses/filters';
 import type { ReactNode } from 'react';
 
-import { CategoryStrip } from './CategoryStrip';
-import { CategoryTile } from './IconTile';
-import { Section } from './layout/Section';
-import { Stack } from './layout/Stack';
-import { Money } from './Money';
-import { ListRow } from './rows/ListRow';
-import { RowGroup } from './rows/RowGroup';
+import { CategoryStrip } from '@/components/CategoryStrip';
+import { CategoryTile } from '@/components/IconTile';
+import { Section } from '@/components/layout/Section';
+import { Stack } from '@/components/layout/Stack';
+import { Money } from '@/components/Money';
+import { ListRow } from '@/components/rows/ListRow';
+import { ExpandableRows } from '@/screens/insights/parts/ExpandableRows';
 
 interface CategoryBreakdownSectionProps extends Pick<CategoryBreakdown, 'lines'> {
   /** Selects the expenses that `lines` sum. A row opens those of its category. */
@@ -26,8 +26,10 @@ export function CategoryBreakdownSection({
     <Section title="By category">
       <Stack>
         <CategoryStrip lines={lines} />
-        <RowGroup>
-          {lines.map(({ category, amountMinor }) => (
+        <ExpandableRows
+          noun="categories"
+          items={lines}
+          renderItem={({ category, amountMinor }) => (
             <ListRow
               key={category.id}
               title={category.name}
@@ -36,8 +38,8 @@ export function CategoryBreakdownSection({
               hasChevron
               onPress={() => navigate('FilteredExpenses', { ...filter, categoryId: category.id })}
             />
-          ))}
-        </RowGroup>
+          )}
+        />
       </Stack>
     </Section>
   );
