@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Row } from '@waypurse/domain/records/schema';
 import type { TableName } from '@waypurse/domain/records/tableNames';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { useRouteRow } from '@/navigation/useRouteRow';
+import { useRow } from '@/data/ledger';
 
 import { EmptyState } from '../feedback/EmptyState';
 import { PanelScreen } from './PanelScreen';
@@ -24,8 +24,17 @@ export function RecordScreen<Table extends TableName>({
   children,
 }: RecordScreenProps<Table>): ReactNode {
   const { goBack } = useNavigation();
-  const row = useRouteRow(table, id);
+  const isFocused = useIsFocused();
+  const row = useRow(table, id);
+  const [initialRowId] = useState(row?.id);
+  const isDeleted = row === undefined && initialRowId === id;
+
+  useEffect(() => {
+    if (isDeleted && isFocused) goBack();
+  }, [isDeleted, isFocused, goBack]);
+
   if (row) return children(row);
+  if (isDeleted) return null;
   return (
     <PanelScreen title="Not found">
       <EmptyState

@@ -9,7 +9,7 @@ import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
 import { Money } from '@/components/Money';
 import { ListRow } from '@/components/rows/ListRow';
-import { ExpandableRows } from '@/screens/insights/parts/ExpandableRows';
+import { ExpandableRows } from '@/components/rows/ExpandableRows';
 
 interface CategoryBreakdownSectionProps extends Pick<CategoryBreakdown, 'lines'> {
   /** Selects the expenses that `lines` sum. A row opens those of its category. */

@@ -65,7 +65,6 @@ function EventDetail({ event }: { event: LifeEvent }): ReactNode {
         />
         <Button
           fill
-          icon="plus"
           label="Add expense"
           onPress={() => openSheet(ExpenseEditor, { initial: { eventId: id } })}
         />

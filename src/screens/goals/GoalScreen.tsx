@@ -104,7 +104,6 @@ function GoalDetail({ goal }: { goal: SavingsGoal }): ReactNode {
             />
             <Button
               fill
-              icon="plus"
               label="Add contribution"
               onPress={() => addContribution({ startsAsWithdrawal: false })}
             />

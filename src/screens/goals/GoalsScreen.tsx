@@ -53,10 +53,14 @@ export function GoalsScreen(): ReactNode {
           <HeadlineTile
             label={`Saved in ${status} goals`}
             value={formatMoney(totals.savedMinor, user)}
-            caption={`Of ${formatMoney(totals.targetMinor, user)} for ${formatCount(goals.length, 'goal')}`}
+            caption={
+              goals.length === 0
+                ? undefined
+                : `Of ${formatMoney(totals.targetMinor, user)} for ${formatCount(goals.length, 'goal')}`
+            }
           />
           <StatRow>
-            <StatTile label="Monthly pace" value={formatMoney(totals.paceMinor, user)} />
+            <StatTile label="Per month" value={formatMoney(totals.paceMinor, user)} />
             <StatTile label="To go" value={formatMoney(totals.remainingMinor, user)} />
           </StatRow>
         </>

@@ -2,7 +2,6 @@ import { sumEventProgress } from '@waypurse/domain/events/progress';
 import type { EventPhase } from '@waypurse/domain/events/schedule';
 import { formatMoney } from '@waypurse/domain/money/format';
 import type { LifeEvent } from '@waypurse/domain/records/schema';
-import { formatCount } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
@@ -22,7 +21,7 @@ export function EventTotals({ phase, events }: EventTotalsProps): ReactNode {
       <HeadlineTile
         label={`Spent on ${phase} events`}
         value={formatMoney(spentMinor, user)}
-        caption={`${formatCount(events.length, 'event')}, kept out of everyday budgets`}
+        caption="Kept out of your everyday budgets"
       />
       <StatRow>
         <StatTile label="Budgeted" value={formatMoney(budgetMinor, user)} />

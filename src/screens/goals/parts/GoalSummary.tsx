@@ -48,7 +48,7 @@ export function GoalSummary({ progress }: { progress: GoalProgress }): ReactNode
           />
         )}
         <StatTile
-          label="Monthly pace"
+          label="Per month"
           value={formatMoney(paceMinor, user)}
           caption={
             requiredMonthlyMinor === null
