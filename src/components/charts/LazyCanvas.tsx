@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -14,11 +15,10 @@ interface LazyCanvasProps {
 
 /** A few frames, in which the screen's figures are painted. */
 const MOUNT_DELAY_MS = 50;
+/** Longer than a screen transition, during which the unfocused screen is still visible. */
+const UNMOUNT_DELAY_MS = 1000;
 
-/**
- * Fills its parent with a canvas. The canvas holds a GPU surface, so it is mounted only while the
- * parent has a size, which it has not on a hidden screen.
- */
+/** Fills its parent with a canvas. That holds a GPU surface, so a hidden screen releases it. */
 export function LazyCanvas({ style, renderCanvas }: LazyCanvasProps): ReactNode {
   const [width, setWidth] = useState(0);
   return (
@@ -44,16 +44,16 @@ export function LazyCanvas({ style, renderCanvas }: LazyCanvasProps): ReactNode 
 
 function DeferredCanvas({ width, renderCanvas }: LazyCanvasProps & { width: number }): ReactNode {
   const device = useDevice();
+  const isFocused = useIsFocused();
   const { showBoundary } = useErrorBoundary();
   const [canvases, setCanvases] = useState<Canvases>();
   useEffect(() => {
     const showCanvas = (loaded: Canvases): void => startTransition(() => setCanvases(loaded));
-    const timer = setTimeout(
-      () => loadCanvases(device).then(showCanvas, showBoundary),
-      MOUNT_DELAY_MS,
-    );
+    const timer = isFocused
+      ? setTimeout(() => loadCanvases(device).then(showCanvas, showBoundary), MOUNT_DELAY_MS)
+      : setTimeout(() => setCanvases(undefined), UNMOUNT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [device, showBoundary]);
+  }, [device, isFocused, showBoundary]);
   return canvases && renderCanvas(canvases, width);
 }
 
