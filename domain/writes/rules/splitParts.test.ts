@@ -1,7 +1,8 @@
 import { applyActions, buildLedger, buildRow, stampChanges } from '../../../test/support/ledger';
+import { listPurchaseParts } from '../../expenses/purchases';
 import { buildSplitChanges } from '../../expenses/split';
 import { listRows } from '../../ledger/ledger';
-import { deleteRow, upsertRow } from '../changes';
+import { createRow, deleteRow, upsertRow } from '../changes';
 
 const EARLIER = '2027-01-08T12:00:00.000Z';
 const LATER = '2027-01-08T13:00:00.000Z';
@@ -46,4 +47,14 @@ test('a split that is sent twice keeps its parts', () => {
   const action = stampEdit([3000, 2000], EARLIER);
 
   expect(listAmountsAfter(action, action)).toEqual([3000, 2000]);
+});
+
+test('a deleted split can be restored one part at a time, with its main part last', () => {
+  const split = applyActions(ledger, stampEdit([3000, 2000], EARLIER));
+  const deleted = applyActions(split, stampEdit([], LATER));
+  const restores = listPurchaseParts(split, purchase.id)
+    .reverse()
+    .map((part) => stampChanges(deleted, [createRow('expenses', part.id, part)], LATER));
+
+  expect(listRows(applyActions(deleted, ...restores), 'expenses')).toHaveLength(2);
 });

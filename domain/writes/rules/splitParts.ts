@@ -14,8 +14,13 @@ export function deleteLosingSplitParts(
 ): void {
   const writes = selectWrites(records, appliedWrites, 'expenses');
   const writtenIds = new Set(writes.map(({ write }) => write.row.id));
+  const createdIds = new Set(
+    writes.filter(({ previous }) => !previous).map(({ write }) => write.row.id),
+  );
   for (const { previous, current } of writes) {
-    const splitId = current?.splitId ?? previous?.splitId;
+    // An edit updates each part. A restore only creates them, perhaps over several actions.
+    if (!previous) continue;
+    const splitId = current?.splitId ?? previous.splitId;
     const main = splitId ? records.getRow('expenses', splitId) : undefined;
     if (!main) continue;
 
@@ -24,7 +29,7 @@ export function deleteLosingSplitParts(
         if (!isLiveRow(records.getRow('expenses', id))) continue;
         deleteWithCascade(records, 'expenses', id, main.updatedAt);
       }
-    } else if (current && !previous && !writtenIds.has(main.id)) {
+    } else if (current && createdIds.has(current.id) && !writtenIds.has(main.id)) {
       const isOutdated = current.updatedAt < main.updatedAt;
       if (isOutdated) deleteWithCascade(records, 'expenses', current.id, main.updatedAt);
     }
