@@ -10,9 +10,9 @@ import { useFormContext } from '@/components/forms/FormContext';
 import { joinFacts } from '@/components/joinFacts';
 import { useRow } from '@/data/ledger';
 import { EventField } from '@/screens/events/EventField';
+import { VehicleChoice } from '@/screens/vehicles/VehicleChoice';
 
 import { isService, type ReminderFormValues } from './formValues';
-import { VehicleChoice } from './ServiceFields';
 
 const FIELD_NAMES = ['warnDaysBefore', 'categoryId', 'merchant', 'eventId'];
 const WARNING_DAY_COUNTS = [1, 3, 7, 14, 30, 60, 90];
