@@ -80,3 +80,9 @@ export function useFlushQueue(): () => Promise<number> {
     return countActions(store.listEntries());
   };
 }
+
+/** For a form with amounts: the account's `minorDigits` stays as it is until the form unmounts. */
+export function useFixedMinorDigits(): void {
+  const { synchronizer } = useAccount();
+  useEffect(() => synchronizer.holdMinorDigits(), [synchronizer]);
+}

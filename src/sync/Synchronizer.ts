@@ -1,11 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { getUser } from '@waypurse/domain/ledger/ledger';
 
 import type { SyncApi } from '@/api/backend';
 import { ApiError, NetworkError } from '@/api/errors';
 
 import { getRetryDelayMs } from './backoff';
 import type { LedgerStore } from './LedgerStore';
-import { pullChanges } from './pull';
+import { pullChanges, type PullState } from './pull';
 import { pushNextBatch } from './push';
 import { type SyncActivity, syncActivityQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
@@ -14,6 +15,11 @@ import { Mutex } from './scheduling';
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';
   return error instanceof ApiError ? 'server' : 'storage';
+}
+
+function changesMinorDigits(before: PullState, after: PullState): boolean {
+  if (!before.cursors.users) return false;
+  return getUser(before.confirmed).minorDigits !== getUser(after.confirmed).minorDigits;
 }
 
 /** Runs one sync at a time: push in order, then pull. A failed sync is repeated with backoff. */
@@ -26,6 +32,8 @@ export class Synchronizer {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private failure: SyncActivity['failure'] = null;
   private failureCount = 0;
+  private digitsHoldCount = 0;
+  private isPullDeferred = false;
   private isStopped = false;
 
   constructor(
@@ -46,6 +54,18 @@ export class Synchronizer {
   subscribeToRejections(listener: (entry: RejectedEntry) => void): () => void {
     this.rejectionListeners.add(listener);
     return () => this.rejectionListeners.delete(listener);
+  }
+
+  /**
+   * Defers a pull that raises the account's `minorDigits` until the returned function is called.
+   * An open form holds integer amounts, whose value such a pull would change.
+   */
+  holdMinorDigits(): () => void {
+    this.digitsHoldCount += 1;
+    return () => {
+      this.digitsHoldCount -= 1;
+      if (this.isPullDeferred) void this.requestSync();
+    };
   }
 
   stop(): void {
@@ -94,6 +114,8 @@ export class Synchronizer {
     const state = this.store.getPullState();
     const pulled = await pullChanges(this.api, state);
     if (pulled === state && this.acceptedEntryIds.size === 0) return;
+    this.isPullDeferred = this.digitsHoldCount > 0 && changesMinorDigits(state, pulled);
+    if (this.isPullDeferred) return;
     await this.store.storePull(pulled, [...this.acceptedEntryIds]);
     this.acceptedEntryIds.clear();
   }

@@ -96,3 +96,15 @@ test('an amount queued offline keeps its value when the account gains decimals',
   await phone.sync();
   expect(phone.listRows('expenses')).toMatchObject([{ amountMinor: 42_500 }]);
 });
+
+test('an amount in an open form keeps its value when the account gains decimals', async () => {
+  const { phone, otherPhone } = context;
+  const releaseHold = phone.account.synchronizer.holdMinorDigits();
+  await createAccountApi(otherPhone.account.send).changeCurrency('KWD');
+  await phone.sync();
+  await phone.addRow('expenses', { amountMinor: 4250 });
+
+  releaseHold();
+  await phone.sync();
+  expect(phone.listRows('expenses')).toMatchObject([{ amountMinor: 42_500 }]);
+});

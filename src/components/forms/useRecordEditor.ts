@@ -5,6 +5,7 @@ import { type Change, deleteRow, type RowValues, upsertRow } from '@waypurse/dom
 import { useState } from 'react';
 
 import { useCommit, useLedger } from '@/data/ledger';
+import { useFixedMinorDigits } from '@/data/sync';
 import { useDevice } from '@/device/DeviceContext';
 
 import { reportOutcome } from '../feedback/failure';
@@ -61,6 +62,7 @@ export function useRecordEditor<Table extends TableName, Extra extends object = 
   const capitalizedNoun = noun.charAt(0).toUpperCase() + noun.slice(1);
   const ledger = useLedger();
   const commit = useCommit();
+  useFixedMinorDigits();
   const { cryptography } = useDevice();
   const { close } = useSheet();
   const [id] = useState(() => initial?.id ?? cryptography.createId());

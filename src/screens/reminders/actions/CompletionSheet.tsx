@@ -10,6 +10,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { useToday } from '@/data/clock';
 import { useRow } from '@/data/ledger';
+import { useFixedMinorDigits } from '@/data/sync';
 import { COST_TYPE_OPTIONS } from '@/screens/vehicles/costTypes';
 import { OdometerField } from '@/screens/vehicles/OdometerField';
 
@@ -21,6 +22,7 @@ export function CompletionSheet({ reminder }: { reminder: Reminder }): ReactNode
   const today = useToday();
   const vehicle = useRow('vehicles', reminder.vehicleId);
   const { completeOccurrence } = useReminderActions(reminder);
+  useFixedMinorDigits();
   const form = useForm<Completion>({
     initialValues: {
       amountMinor: expectedAmountMinor,
