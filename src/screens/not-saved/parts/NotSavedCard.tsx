@@ -13,8 +13,9 @@ import { hasEditor, openEditor } from './editors';
 export function NotSavedCard({ item }: { item: NotSavedItem }): ReactNode {
   const { label, rejection, writes } = item;
   const [write] = writes;
-  // An editor saves one row, so fixing an action of several would lose the others.
-  const isFixable = writes.length === 1 && write && write.op !== 'delete' && hasEditor(write.table);
+  // An editor saves one id, which an expense shares with its odometer reading.
+  const hasOneId = writes.every(({ row }) => row.id === write?.row.id);
+  const isFixable = hasOneId && write && write.op !== 'delete' && hasEditor(write.table);
   const dismissItem = (): Promise<boolean> => reportOutcome(item.dismiss());
 
   async function confirmDismissal(): Promise<void> {
