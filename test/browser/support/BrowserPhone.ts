@@ -4,7 +4,12 @@ import type { TestAccount } from '../../support/TestAccount';
 
 /** One installation of the app: a browser context with its own storage and connection. */
 export class BrowserPhone {
-  constructor(readonly page: Page) {}
+  private readonly isApiUrl = (url: URL) => url.origin === this.apiUrl;
+
+  constructor(
+    readonly page: Page,
+    private readonly apiUrl: string,
+  ) {}
 
   /** Opens the app, signs in through its screen, declines any lock offer, and waits for Home. */
   async signIn(account: TestAccount) {
@@ -41,18 +46,15 @@ export class BrowserPhone {
     await this.page.goto('/');
   }
 
+  /** Cuts off only the API, because an installed app keeps its files offline. */
   async goOffline() {
-    const context = this.page.context();
-    // An installed app still has its own files, so Playwright fetches those for the page.
-    await context.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
-    // Chromium treats a page that is served this way as remote, and the API is on loopback.
-    await context.grantPermissions(['local-network-access']);
-    await context.setOffline(true);
+    await this.page.context().route(this.isApiUrl, (route) => route.abort('internetdisconnected'));
+    await this.page.evaluate(() => dispatchEvent(new Event('offline')));
   }
 
   async goOnline() {
-    await this.page.context().setOffline(false);
-    await this.page.context().unroute('/**');
+    await this.page.context().unroute(this.isApiUrl);
+    await this.page.evaluate(() => dispatchEvent(new Event('online')));
   }
 
   /** react-native-web derives AppState from the page's visibility. */

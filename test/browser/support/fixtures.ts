@@ -69,15 +69,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   account: async ({ server }, provide) => provide(await TestAccount.signUp(server.url)),
 
-  phone: async ({ page }, provide) => {
-    await provide(new BrowserPhone(page));
+  phone: async ({ page, server }, provide) => {
+    await provide(new BrowserPhone(page, server.url));
     await page.context().unrouteAll({ behavior: 'ignoreErrors' });
   },
 
   secondPhone: async ({ browser, server, consoleErrors }, provide) => {
     const context = await browser.newContext();
     collectErrors(context, server.url, consoleErrors);
-    await provide(new BrowserPhone(await context.newPage()));
+    await provide(new BrowserPhone(await context.newPage(), server.url));
     await context.unrouteAll({ behavior: 'ignoreErrors' });
     await context.close();
   },
