@@ -8,6 +8,7 @@ test.each([
   ['WWW.PAPERCLIPS.CO.UK LONDON', 'Paperclips'],
   ['PRLV SEPA EAU DU NORD', 'Eau du Nord'],
   ['BÄCKEREI KÖHLER GMBH//BONN/DE', 'Bäckerei Köhler'],
+  ['Debit Card Purchase - HILL MARKET', 'Hill Market'],
   ['KFC 2231', 'KFC'],
   ['7-ELEVEN 3310', '7-Eleven'],
   ['POST OFFICE', 'Post Office'],

@@ -12,7 +12,7 @@ const PREFIX = new RegExp(
     'x?\\d{4,}|\\d+[-/.,][-/.,\\d]*\\d',
   ].join(
     '|',
-  )})[:,]?\\s+(?:(?:to|from|at)\\s+)?|^(?:sq|sumup|zettle_?|iz|tst|sp|paypal|pp|crv) ?\\*\\s*|^\\[\\w\\w\\]\\s*`,
+  )})[:,]?\\s+(?:(?:to|from|at|-)\\s+)?|^(?:sq|sumup|zettle_?|iz|tst|sp|paypal|pp|crv) ?\\*\\s*|^\\[\\w\\w\\]\\s*`,
   'i',
 );
 

@@ -44,6 +44,15 @@ test('an accent far into an otherwise ASCII file is decoded', () => {
   expect(rows.at(-1).text.party).toBe('Café');
 });
 
+test.each([
+  ['Shift_JIS', '13/03/2026,TFL,\xa3-92.74', [-92.74]],
+  ['ISO-8859-2', '13/03/2026,TESCO,"\xa3147.26"\r\n14/03/2026,Netflix,"\xa310.60"', [147.26, 10.6]],
+  ['EUC-JP', '13/03/2026;TFL;-98,93 \x80\r\n14/03/2026;TFL;-30,99 \x80', [-98.93, -30.99]],
+])('a short Windows-1252 file that resembles %s keeps its amounts', (_encoding, text, expected) => {
+  const bytes = Buffer.from(text, 'latin1');
+  expect(parseAmounts(bytes, { signConvention: 'negative' })).toEqual(expected);
+});
+
 test('an OFX debit without a minus sign is money out', () => {
   expect(parseAmounts(SGML.replace('POS<', 'DEBIT<').replace('-4,50', '4,50'))).toEqual([-4.5, 90]);
 });

@@ -30,6 +30,11 @@ const LOCAL_SYMBOLS = new Map(Object.entries({
   S$: ['SGD'], HK$: ['HKD'],
 })); // prettier-ignore
 
+/** What a Windows-1252 `£` or `€` becomes in a file too short for its encoding to be recognised. */
+const MISDECODED_SYMBOLS = new Map(
+  Object.entries({ Ł: ['GBP'], '」': ['GBP'], '\ufffd': ['EUR', 'GBP'] }),
+);
+
 /** The ISO 4217 codes that a symbol or code can mean. */
 export function findCurrencies(symbolOrCode: string): readonly string[] {
   const text = symbolOrCode.normalize('NFKC').replace(/\.$/, '').toUpperCase();
@@ -78,7 +83,7 @@ export function readAmount(cell: string): AmountCell | null {
   let direction: Direction | null = null;
   let currencies = NO_CURRENCIES;
   for (const word of affixes.match(AFFIX_WORDS) ?? []) {
-    const wordCurrencies = findCurrencies(word);
+    const wordCurrencies = MISDECODED_SYMBOLS.get(word) ?? findCurrencies(word);
     if (wordCurrencies.length > 0) currencies = wordCurrencies;
     else if (readDirection(word)) direction = readDirection(word);
     else return null;

@@ -25,9 +25,16 @@ function isBalanceOf(balance: NumberColumn, amount: NumberColumn): boolean {
   return matches.length * 2 >= balance.values.length;
 }
 
+function isSigned({ values }: NumberColumn): boolean {
+  return values.some((value) => value < 0);
+}
+
+function hasBothSigns(column: NumberColumn): boolean {
+  return isSigned(column) && column.values.some((value) => value > 0);
+}
+
 /** An amount is usually the first, the smaller and the only signed column. Two of those suffice. */
 function isLikelyAmount(column: NumberColumn, other: NumberColumn): boolean {
-  const isSigned = ({ values }: NumberColumn): boolean => values.some((value) => value < 0);
   const hints = [
     column.index < other.index,
     sumMagnitudes(column) < sumMagnitudes(other),
@@ -50,6 +57,8 @@ export function inferMoneyColumns(profiles: readonly ColumnProfile[]): ColumnInd
     left.values.every((value, index) => value === 0 || right.values[index] === 0),
   );
   if (sides) {
+    // Such signs mark two amount columns, such as one for each currency, not a debit and a credit.
+    if (sides.some(hasBothSigns) || sides.every(isSigned)) return {};
     const balance = columns.find((column) => !sides.includes(column));
     return { debit: sides[0].index, credit: sides[1].index, balance: balance?.index };
   }
