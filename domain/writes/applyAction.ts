@@ -8,6 +8,7 @@ import { RecordError } from '../records/validation';
 import { deleteWithCascade, resolveLinks } from './links';
 import { RecordOverlay } from './RecordOverlay';
 import type { AppliedWrite } from './rules/appliedWrite';
+import { assertSavingsNotNegative } from './rules/goalSavings';
 import { updateGoalStatuses } from './rules/goalStatus';
 import { assertMileageOrder } from './rules/mileageOrder';
 import { reconcileReminderSeries } from './rules/reminderSeries';
@@ -17,6 +18,7 @@ import type { Action, RecordReader, RecordSet, Write } from './write';
 /** Rules that span several rows. Each runs once, after the last write of an action. */
 const ACTION_RULES = [
   assertMileageOrder,
+  assertSavingsNotNegative,
   updateGoalStatuses,
   reconcileReminderSeries,
   deleteLosingSplitParts,

@@ -1,6 +1,6 @@
-import { assertContributionAllowed, signContribution } from '@waypurse/domain/goals/contributions';
+import { listContributions, signContribution } from '@waypurse/domain/goals/contributions';
+import { getSavedAmount } from '@waypurse/domain/goals/saved';
 import { formatMoney } from '@waypurse/domain/money/format';
-import { deleteRow } from '@waypurse/domain/writes/changes';
 import { type ReactNode, useState } from 'react';
 
 import { ChoiceField } from '@/components/fields/ChoiceField';
@@ -11,7 +11,7 @@ import { joinFacts } from '@/components/joinFacts';
 import { KeypadAmountField } from '@/components/keypad/KeypadAmountField';
 import { useKeypad } from '@/components/keypad/useKeypad';
 import { useToday } from '@/data/clock';
-import { useRow, useUser } from '@/data/ledger';
+import { useLedger, useRow, useUser } from '@/data/ledger';
 
 const DIRECTION_OPTIONS = [
   { value: false, label: 'Contribution' },
@@ -25,6 +25,7 @@ interface ContributionEditorProps extends EditorProps<'contributions'> {
 /** `initial` is a whole contribution, or the `goalId` of a new one. */
 export function ContributionEditor(props: ContributionEditorProps): ReactNode {
   const { initial, startsAsWithdrawal } = props;
+  const ledger = useLedger();
   const user = useUser();
   const today = useToday();
   const goal = useRow('savings-goals', initial?.goalId);
@@ -45,17 +46,10 @@ export function ContributionEditor(props: ContributionEditorProps): ReactNode {
     toRow: ({ amountMinor }) => ({
       amountMinor: amountMinor && signContribution(amountMinor, isWithdrawal),
     }),
-    buildChanges(save, values, ledger) {
-      const amountMinor = signContribution(values.amountMinor ?? 0, isWithdrawal);
-      if (goal) assertContributionAllowed(ledger, { id: save.id, goalId: goal.id, amountMinor });
-      return [save];
-    },
-    buildDeletion(ledger, id) {
-      if (goal) assertContributionAllowed(ledger, { id, goalId: goal.id, amountMinor: 0 });
-      return [deleteRow('contributions', id)];
-    },
   });
   const keypad = useKeypad(form, user);
+  const savedMinor = goal ? getSavedAmount(goal, listContributions(ledger, goal.id)) : 0;
+  const subtitle = joinFacts(goal?.name, `${formatMoney(savedMinor, user)} saved`);
 
   function changeDirection(nextIsWithdrawal: boolean): void {
     setIsWithdrawal(nextIsWithdrawal);
@@ -63,7 +57,7 @@ export function ContributionEditor(props: ContributionEditorProps): ReactNode {
   }
 
   return (
-    <FormSheet {...sheetProps} subtitle={goal?.name} {...keypad.sheetProps}>
+    <FormSheet {...sheetProps} subtitle={subtitle} {...keypad.sheetProps}>
       <ChoiceField
         name="isWithdrawal"
         label="Kind"

@@ -1,8 +1,5 @@
 import { addMonthsToDay } from '@waypurse/domain/calendar/day';
-import {
-  assertOpeningAmountAllowed,
-  describeGoalDeletion,
-} from '@waypurse/domain/goals/contributions';
+import { describeGoalDeletion } from '@waypurse/domain/goals/contributions';
 import type { ReactNode } from 'react';
 
 import { AmountField } from '@/components/fields/AmountField';
@@ -25,10 +22,6 @@ export function GoalEditor(props: EditorProps<'savings-goals'>): ReactNode {
     // A stored opening amount of zero is a blank field.
     getExtraValues: ({ openingMinor }) => ({ openingMinor: openingMinor || null }),
     toRow: ({ openingMinor }) => ({ openingMinor: openingMinor ?? 0 }),
-    buildChanges(save, { openingMinor }, ledger) {
-      assertOpeningAmountAllowed(ledger, save.id, openingMinor ?? 0);
-      return [save];
-    },
     describeDeletion: describeGoalDeletion,
   });
 
