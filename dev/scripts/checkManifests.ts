@@ -48,13 +48,17 @@ async function generateNativeProjects(): Promise<string> {
   return projectDirectory;
 }
 
+/** Returns the JSON that the autolinking command prints. */
+function runAutolinking(command: string, platform: 'android' | 'apple'): string {
+  const args = [require.resolve('expo/bin/autolinking'), command, '-p', platform, '--json'];
+  return execFileSync(process.execPath, args, { cwd: ROOT_DIRECTORY, encoding: 'utf8' });
+}
+
 /** The manifests of the autolinked libraries, which Gradle merges into the app's. */
 function listLibraryManifests(): string[] {
   const manifestPaths: string[] = [];
   for (const command of ['resolve', 'react-native-config']) {
-    const args = [require.resolve('expo/bin/autolinking'), command, '-p', 'android', '--json'];
-    const output = execFileSync(process.execPath, args, { cwd: ROOT_DIRECTORY, encoding: 'utf8' });
-    JSON.parse(output, (key, value: string) => {
+    JSON.parse(runAutolinking(command, 'android'), (key, value: string) => {
       if (key === 'sourceDir') manifestPaths.push(path.join(value, MANIFEST_PATH));
     });
   }
@@ -92,6 +96,7 @@ function checkIos(targetDirectory: string): void {
   assert.equal(info.UIBackgroundModes, undefined);
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   assert.ok(info.UIApplicationSceneManifest, 'Info.plist has no UIApplicationSceneManifest');
+  assert.match(runAutolinking('resolve', 'apple'), /"BackupExclusionSubscriber"/);
 }
 
 async function checkManifests(): Promise<void> {
