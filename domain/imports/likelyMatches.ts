@@ -12,12 +12,13 @@ const DAY_OFFSETS = [0, -1, 1, -2, -3, -4];
 interface Candidate extends LikelyMatch {
   amount: number;
   /** A foreign row matches on this, as `amount` depends on the rate that the user gave. */
-  foreignAmount: string | null;
+  foreignAmountMinor: number;
+  foreignCurrency: string | null;
   isImported: boolean;
-  isTaken: boolean;
+  isMatched: boolean;
 }
 
-function formatForeignAmount(row: PlannedRow['extras'], sign: number): string | null {
+function getForeignAmountKey(row: PlannedRow['extras'], sign: number): string | null {
   return row.foreignAmountMinor ? `${sign * row.foreignAmountMinor}${row.foreignCurrency}` : null;
 }
 
@@ -43,17 +44,19 @@ function* listCandidates(
       date: row.date,
       name: isExpense ? row.merchant : row.source,
       amount: 0,
-      foreignAmount: isExpense ? formatForeignAmount(row, Math.sign(amount)) : null,
+      foreignAmountMinor: 0,
+      foreignCurrency: isExpense ? row.foreignCurrency : null,
       isImported,
-      isTaken: false,
+      isMatched: false,
     }));
     candidate.amount += amount;
-    candidate.isTaken ||= fileIds.has(row.id);
+    if (isExpense) candidate.foreignAmountMinor += row.foreignAmountMinor ?? 0;
+    candidate.isMatched ||= fileIds.has(row.id);
   }
 
   yield* forEachInSteps(listRows(ledger, 'expenses'), addCandidate);
   yield* forEachInSteps(listRows(ledger, 'incomes'), addCandidate);
-  return [...candidates.values()].filter(({ isTaken }) => !isTaken);
+  return [...candidates.values()].filter(({ isMatched }) => !isMatched);
 }
 
 /**
@@ -72,7 +75,8 @@ export function* flagLikelyMatches(
 
   const index = new Map<number | string, Map<number, Candidate[]>>();
   yield* forEachInSteps(yield* listCandidates(ledger, accountName, fileIds), (candidate) => {
-    for (const amount of [candidate.amount, candidate.foreignAmount]) {
+    const foreignAmountKey = getForeignAmountKey(candidate, Math.sign(candidate.amount));
+    for (const amount of [candidate.amount, foreignAmountKey]) {
       if (amount === null) continue;
       const candidatesByDay = getOrInsert(index, amount, () => new Map());
       getOrInsert(candidatesByDay, getDayNumber(candidate.date), () => []).push(candidate);
@@ -84,7 +88,7 @@ export function* flagLikelyMatches(
   yield* forEachInSteps(rows, (row) => {
     const amount = getStatementAmount(row);
     const candidatesByDay =
-      index.get(formatForeignAmount(row.extras, Math.sign(amount)) ?? amount) ?? index.get(amount);
+      index.get(getForeignAmountKey(row.extras, Math.sign(amount)) ?? amount) ?? index.get(amount);
     if (candidatesByDay) unmatched.set(row, candidatesByDay);
   });
 
@@ -92,9 +96,9 @@ export function* flagLikelyMatches(
     yield* forEachInSteps(unmatched, ([row, candidatesByDay]) => {
       const match = candidatesByDay
         .get(getDayNumber(row.date) + offset)
-        ?.find(({ isTaken, isImported }) => !isTaken && (offset === 0 || !isImported));
+        ?.find(({ isMatched, isImported }) => !isMatched && (offset === 0 || !isImported));
       if (!match) return;
-      match.isTaken = true;
+      match.isMatched = true;
       row.doubt = { date: match.date, name: match.name };
       unmatched.delete(row);
     });

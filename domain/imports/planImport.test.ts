@@ -122,6 +122,13 @@ describe('an expense typed by hand', () => {
     expect(listDoubts([{ ...typed, date: '2026-03-07' }], ['KIOSK,3,'])).toEqual([null]);
   });
 
+  test('matches by the sum of its foreign amounts when it is split', () => {
+    const part = { ...typed, splitId: 'split', foreignAmountMinor: 400, foreignCurrency: 'EUR' };
+    const ledger = buildLedger({ expenses: [part, part] });
+    const { rows } = planRows(['KIOSK,€4.00,', 'KIOSK,€8.00,'], ledger, { rates: { EUR: '0.9' } });
+    expect(rows.map(({ doubt }) => doubt)).toEqual([null, { name: 'Coffee', date: '2026-03-12' }]);
+  });
+
   test('matches by the sum of its parts when it is split', () => {
     const part = { ...typed, splitId: 'split' };
     expect(listDoubts([part, part], ['KIOSK,3,', 'KIOSK,6,'])).toEqual([
