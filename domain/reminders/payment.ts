@@ -1,4 +1,6 @@
 import type { Day } from '../calendar/day';
+import { sumExpenses } from '../expenses/amounts';
+import { listPurchaseParts } from '../expenses/purchases';
 import { findRow, type Ledger } from '../ledger/ledger';
 import { DEFAULT_CATEGORIES } from '../records/defaultCategories';
 import type { Expense, Income, Reminder } from '../records/schema';
@@ -56,4 +58,10 @@ export function getPaymentValues(
 /** The expense or income that completing the occurrence logged. It needs the whole ledger. */
 export function findPayment(ledger: Ledger, reminder: Reminder): Expense | Income | undefined {
   return findRow(ledger, getPaymentTable(reminder), derivePaymentId(reminder));
+}
+
+/** The whole amount of `findPayment`, which the user may since have split. 0 without a payment. */
+export function getPaidAmount(ledger: Ledger, reminder: Reminder): number {
+  if (reminder.isIncome) return findPayment(ledger, reminder)?.amountMinor ?? 0;
+  return sumExpenses(listPurchaseParts(ledger, derivePaymentId(reminder)));
 }

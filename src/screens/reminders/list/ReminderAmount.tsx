@@ -1,5 +1,5 @@
 import type { Reminder } from '@waypurse/domain/records/schema';
-import { findPayment } from '@waypurse/domain/reminders/payment';
+import { getPaidAmount } from '@waypurse/domain/reminders/payment';
 import type { ReactNode } from 'react';
 
 import { Money } from '@/components/Money';
@@ -9,8 +9,6 @@ import { useLedger } from '@/data/ledger';
 export function ReminderAmount({ reminder }: { reminder: Reminder }): ReactNode {
   const ledger = useLedger();
   const amountMinor =
-    reminder.status === 'pending'
-      ? reminder.expectedAmountMinor
-      : findPayment(ledger, reminder)?.amountMinor;
+    reminder.status === 'pending' ? reminder.expectedAmountMinor : getPaidAmount(ledger, reminder);
   return amountMinor ? <Money amountMinor={amountMinor} isInflow={reminder.isIncome} /> : null;
 }
