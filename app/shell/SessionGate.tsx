@@ -22,7 +22,7 @@ export function SessionGate(): ReactNode {
 
   if (!isReady) return null;
   if (state.status === 'signedIn') {
-    return <SignedInApp account={state.account} isPasswordVerified={state.origin !== 'restored'} />;
+    return <SignedInApp account={state.account} isPasswordVerified={state.isPasswordVerified} />;
   }
   if (state.status === 'signedOut') return <SignedOutApp />;
   return (

@@ -7,6 +7,7 @@ import { hasErrorCode } from '@/api/errors';
 import { createAccountApi, createAuthApi } from '@/api/httpBackend';
 import type { Transport } from '@/api/transport';
 import { type Account, openAccount, type StorageDevice, wipeAccountStorage } from '@/sync/account';
+import { Mutex } from '@/sync/Mutex';
 
 import {
   readSession,
@@ -23,9 +24,8 @@ export type SessionState =
   /** The keychain or the disk could not be read. `restoreSession` tries again. */
   | { status: 'unavailable' }
   | { status: 'signedOut'; reason?: SignedOutReason; email?: string }
-  | { status: 'signedIn'; account: Account; origin: 'restored' | 'signIn' | 'signUp' };
-
-type SignedInState = Extract<SessionState, { status: 'signedIn' }>;
+  /** `isPasswordVerified` is false for a session that was restored at launch. */
+  | { status: 'signedIn'; account: Account; isPasswordVerified: boolean };
 
 export interface SessionParts {
   device: StorageDevice;
@@ -39,6 +39,7 @@ export interface SessionParts {
 export class Session {
   readonly state = createStore<SessionState>(() => ({ status: 'restoring' }));
   private readonly authApi: AuthApi;
+  private readonly activationMutex = new Mutex();
   private active: { stored: StoredSession; account: Account } | null = null;
 
   constructor(private readonly parts: SessionParts) {
@@ -46,25 +47,28 @@ export class Session {
   }
 
   /** Reopens the stored session, with no network call. */
-  async restoreSession(): Promise<void> {
-    try {
-      const stored = await readSession(this.parts.device);
-      if (stored && !stored.isSuspended) await this.activateSession(stored, 'restored');
-      else this.setState({ status: 'signedOut', email: stored?.email });
-    } catch {
-      this.setState({ status: 'unavailable' });
-    }
+  restoreSession(): Promise<void> {
+    return this.activationMutex.runExclusive(async () => {
+      if (this.active) return;
+      try {
+        const stored = await readSession(this.parts.device);
+        if (!stored || stored.isSuspended)
+          this.setState({ status: 'signedOut', email: stored?.email });
+        else await this.activateSession(stored, { isPasswordVerified: false });
+      } catch {
+        this.setState({ status: 'unavailable' });
+      }
+    });
   }
 
   async signIn(credentials: Credentials): Promise<void> {
     const suspended = await readSession(this.parts.device);
     const refreshToken = suspended?.tokens.refreshToken;
-    await this.startSession(await this.authApi.signIn({ ...credentials, refreshToken }), 'signIn');
-    this.revokeTokens(suspended?.tokens);
+    await this.startSession(await this.authApi.signIn({ ...credentials, refreshToken }));
   }
 
   async signUp(details: Credentials & { currency: string }): Promise<void> {
-    await this.startSession(await this.authApi.signUp(details), 'signUp');
+    await this.startSession(await this.authApi.signUp(details));
   }
 
   requestResetCode(email: string): Promise<void> {
@@ -113,18 +117,21 @@ export class Session {
     return active?.stored ?? null;
   }
 
-  private async startSession(
-    { user, accessToken, refreshToken }: SessionResponse,
-    origin: SignedInState['origin'],
-  ): Promise<void> {
+  private startSession({ user, accessToken, refreshToken }: SessionResponse): Promise<void> {
     const stored = { userId: user.id, email: user.email, tokens: { accessToken, refreshToken } };
-    await writeNewSession(this.parts.device, stored);
-    await this.activateSession(stored, origin);
+    return this.activationMutex.runExclusive(async () => {
+      // A slow reply can arrive after another request has signed in, and must not switch accounts.
+      if (this.active) return this.revokeTokens(stored.tokens);
+      const suspended = await readSession(this.parts.device);
+      await writeNewSession(this.parts.device, stored);
+      this.revokeTokens(suspended?.tokens);
+      await this.activateSession(stored, { isPasswordVerified: true });
+    });
   }
 
   private async activateSession(
     stored: StoredSession,
-    origin: SignedInState['origin'],
+    { isPasswordVerified }: { isPasswordVerified: boolean },
   ): Promise<void> {
     const { device, getTime } = this.parts;
     // A reply can arrive after its session has ended, and must not touch the next session.
@@ -140,9 +147,8 @@ export class Session {
       },
     });
     const account = await openAccount({ device, userId: stored.userId, send, getTime });
-    this.closeAccount();
     this.active = { stored, account };
-    this.setState({ status: 'signedIn', account, origin });
+    this.setState({ status: 'signedIn', account, isPasswordVerified });
   }
 
   private revokeTokens(tokens: Tokens | undefined): void {

@@ -1,6 +1,8 @@
 import type { Tokens } from '@waypurse/domain/api/contract';
 
-import type { StorageDevice } from '@/sync/account';
+import { type StorageDevice, wipeAccountStorage } from '@/sync/account';
+
+import { removeLock } from './storedLock';
 
 const SESSION_SECRET_NAME = 'session.v1';
 const INSTALLED_KEY = 'installed';
@@ -13,18 +15,19 @@ export interface StoredSession {
   isSuspended?: boolean;
 }
 
-export async function readSession({
-  storage,
-  secrets,
-}: StorageDevice): Promise<StoredSession | null> {
+export async function readSession(device: StorageDevice): Promise<StoredSession | null> {
   const [secret, [installed]] = await Promise.all([
-    secrets.getSecret(SESSION_SECRET_NAME),
-    storage.multiGet([INSTALLED_KEY]),
+    device.secrets.getSecret(SESSION_SECRET_NAME),
+    device.storage.multiGet([INSTALLED_KEY]),
   ]);
   if (secret === null) return null;
-  if (installed?.[1]) return JSON.parse(secret) as StoredSession;
-  // iOS keeps the keychain after an uninstall, and a new installation must start signed out.
-  await secrets.removeSecret(SESSION_SECRET_NAME);
+  const session = JSON.parse(secret) as StoredSession;
+  if (installed?.[1]) return session;
+
+  // iOS keeps the keychain after an uninstall, and a new installation must start with no secrets.
+  await wipeAccountStorage(device, session.userId);
+  await removeLock(device.secrets, session.userId);
+  await removeSession(device);
   return null;
 }
 

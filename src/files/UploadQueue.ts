@@ -5,8 +5,8 @@ import { findRow, type Ledger, listRows } from '@waypurse/domain/ledger/ledger';
 import type { FileStorage } from '@/device/files';
 import type { Account } from '@/sync/account';
 import type { LocalValue } from '@/sync/LocalValues';
+import { Mutex } from '@/sync/Mutex';
 import { queueQuery } from '@/sync/queries';
-import { Mutex } from '@/sync/scheduling';
 
 import { getLocalPath, removeCopiesExcept } from './localCopies';
 

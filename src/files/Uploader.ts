@@ -9,7 +9,7 @@ import { describeRequestError } from '@/auth/describeRequestError';
 import type { FileStorage } from '@/device/files';
 import type { Account } from '@/sync/account';
 import { getRetryDelayMs } from '@/sync/backoff';
-import { Mutex } from '@/sync/scheduling';
+import { Mutex } from '@/sync/Mutex';
 
 import { uploadFile } from './fileApi';
 import { getLocalPath } from './localCopies';

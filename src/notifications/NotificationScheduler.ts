@@ -4,7 +4,7 @@ import type { Reminder } from '@waypurse/domain/records/schema';
 import { shallow } from 'zustand/shallow';
 
 import { BRIEFING_NOTIFICATION, type Notifier, type ReminderNotification } from '@/device/notifier';
-import { Mutex } from '@/sync/scheduling';
+import { Mutex } from '@/sync/Mutex';
 
 import { planNotifications } from './notificationPlan';
 

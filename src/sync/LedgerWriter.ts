@@ -9,8 +9,9 @@ import { buildAction, type Change } from '@waypurse/domain/writes/changes';
 import { MAX_BATCH_WRITES } from '@waypurse/domain/writes/write';
 
 import type { LedgerStore } from './LedgerStore';
+import { Mutex } from './Mutex';
 import { getEntryAction, type QueueEntry, type RejectedEntry, serializeAction } from './queueEntry';
-import { Mutex, yieldIfBusy } from './scheduling';
+import { yieldIfBusy } from './scheduling';
 
 export const WRITES_PER_JOB_ENTRY = 500;
 

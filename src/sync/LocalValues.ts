@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { EncryptedStorage } from './EncryptedStorage';
-import { Mutex } from './scheduling';
+import { Mutex } from './Mutex';
 
 const VALUE_PREFIX = 'value/';
 

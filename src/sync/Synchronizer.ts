@@ -6,11 +6,11 @@ import { ApiError, NetworkError } from '@/api/errors';
 
 import { getRetryDelayMs } from './backoff';
 import type { LedgerStore } from './LedgerStore';
+import { Mutex } from './Mutex';
 import { pullChanges, type PullState } from './pull';
 import { pushNextBatch } from './push';
 import { type SyncActivity, syncActivityQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
-import { Mutex } from './scheduling';
 
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';

@@ -1,4 +1,5 @@
 import { createAccountApi, createSyncApi } from '@/api/httpBackend';
+import { writeLock } from '@/auth/storedLock';
 
 import { createCredentials, setUpPhones } from './setUpPhones';
 
@@ -88,9 +89,42 @@ test.each([
 
 test('a keychain that cannot be read means try later, not signed out', async () => {
   const { phone } = context;
+  phone.session.closeAccount();
   jest.spyOn(phone.device.secrets, 'getSecret').mockRejectedValueOnce(new Error('Locked'));
   await phone.session.restoreSession();
   expect(phone.state.status).toBe('unavailable');
   await phone.session.restoreSession();
   expect(phone.state.status).toBe('signedIn');
+});
+
+test('a sign-in whose reply is late does not replace the account that opened meanwhile', async () => {
+  const { phone, credentials } = context;
+  const newCredentials = createCredentials();
+  await phone.session.signOut();
+  phone.intercept = async (request, forward) => {
+    if (request.url === '/auth/login') {
+      await phone.session.signUp({ ...newCredentials, currency: 'GBP' });
+    }
+    return forward();
+  };
+  await phone.session.signIn(credentials);
+  await phone.sync();
+  expect(phone.listRows('users')).toMatchObject([{ email: newCredentials.email }]);
+});
+
+test('two concurrent restores open the account once', async () => {
+  const { session } = context.phone;
+  const accounts = new Set();
+  session.closeAccount();
+  session.state.subscribe(({ account }) => accounts.add(account));
+  await Promise.all([session.restoreSession(), session.restoreSession()]);
+  expect(accounts.size).toBe(1);
+});
+
+test('a new installation clears the secrets that iOS kept from the previous one', async () => {
+  const { phone } = context;
+  await writeLock(phone.device.secrets, phone.account.userId, { isEnabled: true, failureCount: 0 });
+  phone.device.storage.values.clear();
+  await phone.restart();
+  expect([...phone.device.secrets.values.keys()]).toEqual([]);
 });
