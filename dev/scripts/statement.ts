@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { groupBy } from '@waypurse/domain/collections/maps';
-import { tidyMerchant } from '@waypurse/domain/imports/tidyMerchant';
+import { extractMerchantName } from '@waypurse/domain/imports/extractMerchantName';
 import { divideAmount } from '@waypurse/domain/money/amount';
 import { AMOUNT_DIGITS } from '@waypurse/domain/statements/cells/amounts';
 import { DATE_ORDERS } from '@waypurse/domain/statements/cells/dates';
@@ -13,8 +13,9 @@ import { readTable } from '@waypurse/domain/statements/readTable';
 import { assertByteCount } from '@waypurse/domain/statements/limits';
 import { isUnreadable, SKIP_REASON_LABELS } from '@waypurse/domain/statements/reasons';
 import type { Statement, StatementRow } from '@waypurse/domain/statements/statement';
-import { runSteps } from '@waypurse/domain/statements/steps';
 import { sumRows } from '@waypurse/domain/statements/totals';
+
+import { runSteps } from '../runSteps';
 
 const USAGE =
   'Usage: npm run -s statement -- FILE [--date-order DMY|MDY|YMD] [--spending positive|negative] [--decimal-mark .|,] [--currency XXX]';
@@ -63,7 +64,7 @@ function buildReport(statement: Statement, currencyFlag: string | undefined): ob
     rows: rows.map(({ date, amount, text }) => ({
       date,
       amount: amount / 10 ** AMOUNT_DIGITS,
-      merchant: tidyMerchant(text.party),
+      merchant: extractMerchantName(text.party),
     })),
   };
 }

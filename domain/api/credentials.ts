@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 
 export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 export const RESET_CODE_LENGTH = 10;
 const MAX_EMAIL_LENGTH = 254;
 

@@ -28,6 +28,11 @@ export function getMonthRange(month: Month, monthStartDay: number): DayRange {
   return { start, end: addDays(addMonthsToDay(start, 1), -1) };
 }
 
+/** The range of the period that contains `day`. */
+export function getMonthRangeOfDay(day: Day, monthStartDay: number): DayRange {
+  return getMonthRange(getMonthOfDay(day, monthStartDay), monthStartDay);
+}
+
 /** `to` minus `from`, in months. Negative when `to` is earlier. */
 export function countMonthsBetween(from: Month, to: Month): number {
   return (getYear(to) - getYear(from)) * 12 + Number(to.slice(5)) - Number(from.slice(5));
@@ -38,4 +43,9 @@ export function listMonths(first: Month, last: Month): Month[] {
   return Array.from({ length: countMonthsBetween(first, last) + 1 }, (_, index) =>
     addMonths(first, index),
   );
+}
+
+/** The `monthCount` months of which `last` is the last, oldest first. */
+export function listMonthsEndingWith(last: Month, monthCount: number): Month[] {
+  return listMonths(addMonths(last, 1 - monthCount), last);
 }

@@ -1,12 +1,10 @@
 import { isInRange } from '../calendar/day';
-import { sumExpenses } from '../expenses/amounts';
+import { describeExpenses } from '../expenses/describeExpenses';
 import { filterExpenses } from '../expenses/filters';
 import { listPurchaseParts } from '../expenses/purchases';
 import { compareNewestFirst } from '../expenses/queries';
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
-import { formatMoney } from '../money/format';
 import type { Expense, LifeEvent } from '../records/schema';
-import { formatCount } from '../text/text';
 import { type Change, updateRow } from '../writes/changes';
 import { getEventRange } from './schedule';
 
@@ -47,11 +45,10 @@ export function buildLinkChanges(
 /** Tells the user what deleting the event does to its expenses and attachments. */
 export function describeEventDeletion(ledger: Ledger, eventId: string): string {
   const expenses = findRows(ledger, 'expenses', 'eventId', eventId);
-  const total = formatMoney(sumExpenses(expenses), getUser(ledger));
   const expenseSentence =
     expenses.length === 0
       ? 'It has no expenses.'
-      : `${formatCount(expenses.length, 'expense')}, ${total}, will count as everyday spending.`;
+      : `${describeExpenses(expenses, getUser(ledger))}, will count as everyday spending.`;
   const hasAttachments = findRows(ledger, 'attachments', 'eventId', eventId).length > 0;
   return hasAttachments ? `${expenseSentence} Its attachments will be deleted.` : expenseSentence;
 }

@@ -2,6 +2,7 @@
 import { getNativeUnit, type MoneyUnit, sumAmounts } from '../money/amount';
 import { convertAtRate } from '../money/exchange';
 import type { ParsedAmount } from '../money/parse';
+import { NOT_POSITIVE_MESSAGE } from '../records/fields';
 import type { Expense } from '../records/schema';
 import { RecordError } from '../records/validation';
 import { NOT_FOREIGN } from './foreign';
@@ -22,8 +23,6 @@ export interface PurchaseDraft extends Pick<Expense, 'foreignCurrency' | 'exchan
 }
 
 type RowAmounts = Pick<Expense, keyof typeof NOT_FOREIGN> & { amountMinor: number | null };
-
-const NOT_POSITIVE = 'Must be more than 0';
 
 export function isPaidAbroad(
   { foreignCurrency }: Pick<Expense, 'foreignCurrency'>,
@@ -105,10 +104,12 @@ export function resolveRowAmounts(
   homeUnit: MoneyUnit,
 ): Partial<RowAmounts> {
   if (!isPaidAbroad(draft, homeUnit)) return hasSamePrice(draft, initial) ? {} : NOT_FOREIGN;
-  if (!draft.amountMinor) throw new RecordError('invalid_field', { amountMinor: NOT_POSITIVE });
+  if (!draft.amountMinor)
+    throw new RecordError('invalid_field', { amountMinor: NOT_POSITIVE_MESSAGE });
 
   const { amountMinor, error } = getHomeAmount(draft, initial, homeUnit);
   if (error !== undefined) throw new RecordError('invalid_field', { exchangeRate: error });
-  if (amountMinor === 0) throw new RecordError('invalid_field', { homeAmountMinor: NOT_POSITIVE });
+  if (amountMinor === 0)
+    throw new RecordError('invalid_field', { homeAmountMinor: NOT_POSITIVE_MESSAGE });
   return { amountMinor, foreignAmountMinor: draft.amountMinor };
 }

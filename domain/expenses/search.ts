@@ -1,5 +1,6 @@
 import { getMonthRange, type Month } from '../calendar/month';
 import { getOrInsert, memoizeByIdentity } from '../collections/maps';
+import type { Steps } from '../collections/steps';
 import type { Ledger } from '../ledger/ledger';
 import type { Expense } from '../records/schema';
 import { normalizeText } from '../text/text';
@@ -29,7 +30,7 @@ export function searchExpenses(expenses: readonly Expense[], query: string): rea
 }
 
 /** Builds the search index of every month, yielding between batches so that the caller can pause. */
-export function* prepareSearch(ledger: Ledger): Generator<void> {
+export function* prepareSearch(ledger: Ledger): Steps<void> {
   let batchSize = 0;
   for (const [month, shard] of ledger.tables.expenses) {
     listExpensesByMonth(ledger, getMonthRange(month as Month, 1)).forEach(getSearchIndex);

@@ -2,6 +2,7 @@ import { findRow, getUser, type Ledger } from '../ledger/ledger';
 import { allocateAmount } from '../money/allocation';
 import { type MoneyUnit, sumAmounts } from '../money/amount';
 import { formatMoney } from '../money/format';
+import { NOT_POSITIVE_MESSAGE } from '../records/fields';
 import { fillDefaults } from '../records/rows';
 import type { Expense } from '../records/schema';
 import { RecordError } from '../records/validation';
@@ -26,7 +27,7 @@ const NO_VEHICLE = {
 };
 
 /** What the filled-in parts leave of `totalMinor`. Negative if they exceed it. */
-export function getUnassignedAmount(totalMinor: number, parts: readonly PartDraft[]): number {
+function getUnassignedAmount(totalMinor: number, parts: readonly PartDraft[]): number {
   return totalMinor - sumAmounts(parts, (part) => part.amountMinor ?? 0);
 }
 
@@ -70,7 +71,7 @@ function divideTotal(
 
   const blankPartMinor = getBlankPartAmount(paidMinor, parts);
   const paidAmounts = parts.map((part) => part.amountMinor ?? blankPartMinor ?? 0);
-  assertEachPositive(paidAmounts, 'Must be more than 0');
+  assertEachPositive(paidAmounts, NOT_POSITIVE_MESSAGE);
   const homeAmounts = isForeign
     ? allocateAmount(total.amountMinor, paidAmounts, homeUnit)
     : paidAmounts;

@@ -22,11 +22,7 @@ const IS_TEXT_COLUMN = EXPORT_COLUMNS.map((column) => TEXT_COLUMNS.includes(colu
 
 type Cells = Partial<Record<ExportColumn, string | null>>;
 
-function formatForeignAmount({
-  kind,
-  foreignAmountMinor,
-  foreignCurrency,
-}: Expense): string | null {
+function formatForeignCell({ kind, foreignAmountMinor, foreignCurrency }: Expense): string | null {
   if (foreignAmountMinor === null || foreignCurrency === null) return null;
   const signedAmount = getSignedAmount({ kind, amountMinor: foreignAmountMinor });
   return formatPlainAmount(-signedAmount, getNativeUnit(foreignCurrency));
@@ -41,7 +37,7 @@ function getExpenseCells(ledger: Ledger, unit: MoneyUnit, expense: Expense): Cel
     Event: findRow(ledger, 'events', expense.eventId)?.name,
     Vehicle: findRow(ledger, 'vehicles', expense.vehicleId)?.name,
     'Vehicle cost': expense.vehicleCostType,
-    'Foreign amount': formatForeignAmount(expense),
+    'Foreign amount': formatForeignCell(expense),
     'Foreign currency': expense.foreignCurrency,
     'Exchange rate': expense.exchangeRate,
     Split: expense.splitId,

@@ -4,10 +4,10 @@ import { findRow, type Ledger } from '../ledger/ledger';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import { deriveId } from '../records/ids';
 import type { Reminder, VehicleDocument } from '../records/schema';
+import { DEFAULT_DUE_TIME } from '../records/tables/reminders';
 import { type Change, createRow, deleteRow } from '../writes/changes';
 
 export const RENEWAL_WARNING_DAYS = 30;
-const RENEWAL_TIME = '09:00';
 
 type DocumentExpiry = Pick<VehicleDocument, 'id' | 'expiryDate'>;
 type RenewableDocument = DocumentExpiry & Pick<VehicleDocument, 'title' | 'vehicleId'>;
@@ -37,7 +37,7 @@ function createRenewalReminder(renewable: RenewableDocument, expiryDate: Day): C
     title: title.length <= MAX_NAME_LENGTH ? title : renewable.title,
     type: 'renewal',
     vehicleId: renewable.vehicleId,
-    dueAt: combineDayAndTime(expiryDate, RENEWAL_TIME),
+    dueAt: combineDayAndTime(expiryDate, DEFAULT_DUE_TIME),
     warnDaysBefore: RENEWAL_WARNING_DAYS,
   });
 }

@@ -1,4 +1,4 @@
-import { addMonths, listMonths, type Month } from '../calendar/month';
+import { listMonthsEndingWith, type Month } from '../calendar/month';
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
 import type { Contribution } from '../records/schema';
 import { compareStrings, formatCount } from '../text/text';
@@ -22,7 +22,7 @@ export function listMonthlyContributions(
 ): { month: Month; totalMinor: number }[] {
   const contributions = findRows(ledger, 'contributions', 'goalId', goalId);
   const totals = sumContributionsByMonth(contributions, getUser(ledger).monthStartDay);
-  return listMonths(addMonths(lastMonth, 1 - CHART_MONTH_COUNT), lastMonth).map((month) => ({
+  return listMonthsEndingWith(lastMonth, CHART_MONTH_COUNT).map((month) => ({
     month,
     totalMinor: totals.get(month) ?? 0,
   }));

@@ -1,10 +1,10 @@
 import type { Day } from '../calendar/day';
 import { formatDay, formatMonth } from '../calendar/format';
 import { addMonths, countMonthsBetween, getCalendarMonth } from '../calendar/month';
-import type { MoneyUnit } from '../money/amount';
+import { divideRoundingUp, type MoneyUnit } from '../money/amount';
 import { formatMoney } from '../money/format';
 import { formatCount } from '../text/text';
-import { divideRoundingUp, type GoalProgress, MAX_PROJECTED_YEARS } from './progress';
+import { type GoalProgress, MAX_PROJECTED_YEARS } from './progress';
 
 /** Without a target date, the suggestion shortens the projection by a quarter. */
 const SHORTENING_DIVISOR = 4;
@@ -53,7 +53,7 @@ export function describeGoalInsight(progress: GoalProgress, today: Day, unit: Mo
   if (paceMinor <= 0) return `${required} a month ${outcome}`;
   if (shortfallMinor > 0) return `${formatMoney(shortfallMinor, unit)} more a month ${outcome}`;
 
-  const spareMonthCount = countMonthsBetween(progress.projectedMonth ?? targetMonth, targetMonth);
-  const timing = spareMonthCount > 0 ? `${formatCount(spareMonthCount, 'month')} early` : 'on time';
+  const earlyMonthCount = countMonthsBetween(progress.projectedMonth ?? targetMonth, targetMonth);
+  const timing = earlyMonthCount > 0 ? `${formatCount(earlyMonthCount, 'month')} early` : 'on time';
   return `Keep saving ${formatMoney(paceMinor, unit)} a month and you’ll get there ${timing}.`;
 }

@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day';
-import { addMonths, getMonthOfDay, listMonths, type Month } from '../calendar/month';
+import { addMonths, getMonthOfDay, listMonthsEndingWith, type Month } from '../calendar/month';
 import { addToTotal } from '../collections/maps';
 import { sumAmounts } from '../money/amount';
 import type { Contribution } from '../records/schema';
@@ -37,7 +37,7 @@ export function getPace(
   const currentMonth = getMonthOfDay(today, monthStartDay);
   const lastMonth = totals.has(currentMonth) ? currentMonth : addMonths(currentMonth, -1);
   const [firstContributionMonth = lastMonth] = [...totals.keys()].sort();
-  const months = listMonths(addMonths(lastMonth, 1 - PACE_MONTH_COUNT), lastMonth).filter(
+  const months = listMonthsEndingWith(lastMonth, PACE_MONTH_COUNT).filter(
     (month) => month >= firstContributionMonth,
   );
   return {

@@ -1,7 +1,7 @@
 import { addMonthsToDay, type Day } from '../calendar/day';
 import { addMonths, countMonthsBetween, getCalendarMonth, type Month } from '../calendar/month';
 import { findRows, getUser, type Ledger, listRows } from '../ledger/ledger';
-import { divideAmount, sumAmounts } from '../money/amount';
+import { divideAmount, divideRoundingUp, sumAmounts } from '../money/amount';
 import type { SavingsGoal } from '../records/schema';
 import { compareNames } from '../text/text';
 import { getPace } from './pace';
@@ -36,11 +36,6 @@ export interface GoalTotals {
   targetMinor: number;
   remainingMinor: number;
   paceMinor: number;
-}
-
-export function divideRoundingUp(dividend: number, divisor: number): number {
-  const remainder = dividend % divisor;
-  return (dividend - remainder) / divisor + (remainder > 0 ? 1 : 0);
 }
 
 /** The months from `from` to `targetDate`, rounded up, and at least 1. */

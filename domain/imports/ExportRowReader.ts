@@ -9,7 +9,7 @@ import { OTHER_CATEGORY_ID } from '../records/defaultCategories';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { VEHICLE_COST_TYPES } from '../records/tables/expenses';
-import { AMOUNT_DIGITS, getValue, readAmount } from '../statements/cells/amounts';
+import { AMOUNT_DIGITS, getSignedValue, readAmount } from '../statements/cells/amounts';
 import { indexExportColumns } from '../statements/csv/exportLayout';
 import type { Statement, StatementRow } from '../statements/statement';
 import { getCell } from '../statements/table';
@@ -17,7 +17,7 @@ import { normalizeText } from '../text/text';
 import type { ExpenseExtras, NewParent, RowDescription } from './plan';
 import { toStorableText } from './storableText';
 
-/** Reads the rows of Waypurse's own export, in which nothing is tidied or guessed. */
+/** Reads the rows of Waypurse's own export, in which nothing is rewritten or inferred. */
 export class ExportRowReader {
   readonly newParents = new Map<string, NewParent>();
   private readonly parentIdsByName = new Map<string, string>();
@@ -32,7 +32,7 @@ export class ExportRowReader {
   }
 
   /** The row's exported id. Null for a row that was added or copied in a spreadsheet. */
-  takeId(row: StatementRow): string | null {
+  claimId(row: StatementRow): string | null {
     const id = this.readId(row, 'Id');
     if (id === null || this.seenIds.has(id)) return null;
     this.seenIds.add(id);
@@ -57,7 +57,7 @@ export class ExportRowReader {
         splitId: this.readId(row, 'Split'),
         ...this.readForeignAmount(row),
       },
-      doubt: null,
+      reviewFlag: null,
     };
   };
 
@@ -86,7 +86,7 @@ export class ExportRowReader {
     const cell = readAmount(this.readCell(row, 'Foreign amount'));
     if (!cell || !isCurrencyCode(foreignCurrency)) return {};
     // The export has no thousands separators, so a comma is a spreadsheet's decimal mark.
-    const value = Math.abs(getValue(cell, cell.text.includes('.') ? '.' : ','));
+    const value = Math.abs(getSignedValue(cell, cell.text.includes('.') ? '.' : ','));
     const foreignAmountMinor = Math.round(
       value / 10 ** (AMOUNT_DIGITS - getCurrency(foreignCurrency).digits),
     );

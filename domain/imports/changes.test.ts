@@ -72,7 +72,7 @@ describe('duplicates', () => {
 
   test('a row that another file of the account words differently is flagged', () => {
     const { plan } = buildDraft(importFiles([FARE]), [HEADER, '2026-03-15,CITY TRANSIT,2.00,']);
-    expect(plan.rows).toMatchObject([{ doubt: { name: 'Bus' } }]);
+    expect(plan.rows).toMatchObject([{ reviewFlag: { name: 'Bus' } }]);
   });
 
   test('an id does not depend on decimals, currency or rate', () => {

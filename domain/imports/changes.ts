@@ -1,19 +1,19 @@
 import { groupBy } from '../collections/maps';
+import { mapInSteps, type Steps } from '../collections/steps';
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
 import { scaleAmount } from '../money/amount';
 import { MAX_NAME_LENGTH } from '../records/fields';
-import { mapInSteps, type Steps } from '../statements/steps';
 import { sumRows } from '../statements/totals';
 import { type Change, createRow, deleteRow } from '../writes/changes';
-import type { Draft } from './draft';
+import type { ImportDraft } from './draft';
 import { getStatementAmount, type ImportPlan, type PlannedRow } from './plan';
-import { type Edits, getCategoryId, getKind, isIncluded } from './review';
+import { type ReviewEdits, getCategoryId, getKind, isIncluded } from './review';
 import { findAccountSuffix, getLayoutKey, serializeLayout } from './savedLayout';
 import { toStorableText } from './storableText';
 
 const MILE_CURRENCIES = ['GBP', 'USD'];
 
-function buildImportRow(importId: string, { file, choices, statement }: Draft): Change {
+function buildImportRow(importId: string, { file, choices, statement }: ImportDraft): Change {
   return createRow('imports', importId, {
     fileName: toStorableText(file.name, MAX_NAME_LENGTH) ?? 'Statement',
     accountName: choices.accountName,
@@ -31,7 +31,7 @@ function buildImportRow(importId: string, { file, choices, statement }: Draft): 
 function buildParents(
   plan: ImportPlan,
   rows: readonly PlannedRow[],
-  edits: Edits,
+  edits: ReviewEdits,
   currency: string,
 ): Change[] {
   if (plan.newParents.size === 0) return [];
@@ -66,8 +66,8 @@ function buildParents(
 /** The job that saves the ticked rows of a draft, beneath a new row of `imports`. */
 export function* buildImportChanges(
   ledger: Ledger,
-  draft: Draft & { plan: ImportPlan },
-  edits: Edits,
+  draft: ImportDraft & { plan: ImportPlan },
+  edits: ReviewEdits,
   importId: string,
 ): Steps<Change[]> {
   const { plan } = draft;

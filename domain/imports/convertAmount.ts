@@ -1,10 +1,9 @@
-import { MAX_MAJOR_AMOUNT, type MoneyUnit } from '../money/amount';
+import { getMaxAmount, type MoneyUnit } from '../money/amount';
 import { getCurrency } from '../money/currency';
 import { convertAtRate } from '../money/exchange';
+import { MAX_FOREIGN_MINOR } from '../records/tables/expenses';
 import { AMOUNT_DIGITS } from '../statements/cells/amounts';
 import type { OmissionReason, PlannedRow } from './plan';
-
-const MAX_FOREIGN_MINOR = 10 ** 15;
 
 /** Restates a statement's `amount` of `currency` in `homeUnit`, or returns why it cannot be. */
 export function convertAmount(
@@ -18,9 +17,7 @@ export function convertAmount(
   const minor = Math.abs(amount) / 10 ** (AMOUNT_DIGITS - digits);
   if (!Number.isInteger(minor)) return 'tooPrecise';
   if (!isForeign) {
-    return minor > MAX_MAJOR_AMOUNT * 10 ** digits
-      ? 'outOfRange'
-      : { amountMinor: minor, extras: {} };
+    return minor > getMaxAmount(digits) ? 'outOfRange' : { amountMinor: minor, extras: {} };
   }
 
   if (rate === undefined) return 'needsRate';

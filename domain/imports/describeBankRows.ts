@@ -1,15 +1,15 @@
 import { getOrInsert } from '../collections/maps';
+import { forEachInSteps, type Steps } from '../collections/steps';
 import type { Ledger } from '../ledger/ledger';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../records/fields';
 import { BALANCE_LINE, INCOME_WORDS, REFUND_WORDS } from '../statements/cells/keywords';
 import { matchWithin, toWords } from '../statements/cells/words';
 import type { StatementRow } from '../statements/statement';
-import { forEachInSteps, type Steps } from '../statements/steps';
 import { normalizeText } from '../text/text';
-import { createCategoryChooser, type History } from './history';
-import type { Doubt, RowDescription, RowKind } from './plan';
+import { createCategoryChooser, type LedgerHistory } from './history';
+import type { ReviewFlag, RowDescription, RowKind } from './plan';
 import { toStorableText } from './storableText';
-import { tidyMerchant } from './tidyMerchant';
+import { extractMerchantName } from './extractMerchantName';
 
 const TRANSFER_WORDS = matchWithin(`transfers?, xfer, tfr, top ?up by, topup, savings?, own account,
   ue?bertrag, umbuchung, virement interne, livret, traspaso, giroconto, spaarrekening, overforing,
@@ -21,7 +21,7 @@ const REPAYMENT_WORDS = matchWithin(`payment (received )?thank( you)?, autopay p
   ^american express, ^amex, kreditkartenabrechnung, releve carte, liquidacion tarjeta, splata karty`);
 const TAX_WORDS = matchWithin('tax, hmrc, irs, finanzamt');
 
-function findDoubt({ text }: StatementRow, words: string): Doubt | null {
+function findReviewFlag({ text }: StatementRow, words: string): ReviewFlag | null {
   if (REPAYMENT_WORDS.test(words)) return 'repayment';
   if (BALANCE_LINE.test(toWords(text.party))) return 'openingBalance';
   const isTransfer = TRANSFER_WORDS.test(words) || TRANSFER_TYPES.test(toWords(text.type));
@@ -31,13 +31,13 @@ function findDoubt({ text }: StatementRow, words: string): Doubt | null {
 /** Returns a function that says what each of a bank's `rows` is. */
 export function* createBankRowDescriber(
   ledger: Ledger,
-  history: History,
+  history: LedgerHistory,
   rows: readonly StatementRow[],
 ): Steps<(row: StatementRow) => RowDescription> {
   const chooseCategoryId = createCategoryChooser(ledger, history);
   const merchantsByParty = new Map<string, string>();
   const getMerchant = ({ text }: StatementRow): string =>
-    getOrInsert(merchantsByParty, text.party, () => tidyMerchant(text.party));
+    getOrInsert(merchantsByParty, text.party, () => extractMerchantName(text.party));
 
   const paidMerchants = new Set<string>();
   yield* forEachInSteps(rows, (row) => row.amount < 0 && paidMerchants.add(getMerchant(row)));
@@ -61,7 +61,7 @@ export function* createBankRowDescriber(
       note: toStorableText(note.replace(/ {2,}/g, ' '), MAX_NOTE_LENGTH),
       categoryId: chooseCategoryId(merchant, category),
       extras: {},
-      doubt: findDoubt(row, words),
+      reviewFlag: findReviewFlag(row, words),
     };
   };
 }

@@ -1,8 +1,8 @@
 import type { Day } from '../calendar/day';
+import type { Steps } from '../collections/steps';
 import { getUser, type Ledger } from '../ledger/ledger';
 import { findMissingRole, readStatement } from '../statements/readStatement';
 import type { Layout, Statement } from '../statements/statement';
-import type { Steps } from '../statements/steps';
 import { type ColumnRole, findRole, type Table } from '../statements/table';
 import type { ImportPlan } from './plan';
 import { planImport } from './planImport';
@@ -14,16 +14,16 @@ export interface StatementFile {
 }
 
 /** What the user has said about one file. */
-export interface Choices extends Layout {
+export interface ImportChoices extends Layout {
   accountName: string;
   currency?: string;
   rates?: Readonly<Record<string, string>>;
 }
 
 /** An import that is not saved yet. */
-export interface Draft {
+export interface ImportDraft {
   file: StatementFile;
-  choices: Choices;
+  choices: ImportChoices;
   statement: Statement;
   /** The currency of the rows that state none, or null if the user must be asked. */
   currency: string | null;
@@ -35,9 +35,9 @@ export interface Draft {
 export function* prepareDraft(
   ledger: Ledger,
   file: StatementFile,
-  userChoices: Choices,
+  userChoices: ImportChoices,
   today: Day,
-): Steps<Draft> {
+): Steps<ImportDraft> {
   const { accountName, rates = {} } = userChoices;
   const saved = findSavedLayout(ledger, file.table, accountName);
   const choices = { ...saved, ...userChoices };
@@ -48,8 +48,8 @@ export function* prepareDraft(
   const canBeHome = currencyCandidates.length === 0 || currencyCandidates.includes(homeCurrency);
   const currency = choices.currency ?? (canBeHome ? homeCurrency : null);
 
-  const isSettled = currency !== null && questions.length === 0 && !findMissingRole(columns);
-  const plan = isSettled
+  const isResolved = currency !== null && questions.length === 0 && !findMissingRole(columns);
+  const plan = isResolved
     ? yield* planImport(ledger, statement, { accountName, currency, rates, today })
     : null;
   return { file, choices, statement, currency, plan };

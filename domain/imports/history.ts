@@ -1,20 +1,20 @@
 import { findCategoryByName } from '../categories/queries';
 import { addToTotal, getOrInsert } from '../collections/maps';
+import { forEachInSteps, type Steps } from '../collections/steps';
 import { findRow, type Ledger, listRows } from '../ledger/ledger';
 import { OTHER_CATEGORY_ID } from '../records/defaultCategories';
-import { forEachInSteps, type Steps } from '../statements/steps';
 import { normalizeText } from '../text/text';
 import { findCategoryIdByWords } from './categoryWords';
 
 /** What the ledger's expenses and incomes say about new rows. */
-export interface History {
+export interface LedgerHistory {
   /** The ids of both tables, as a row of money in may have been saved in either. */
   ids: ReadonlySet<string>;
   /** The number of expenses in each category, by normalized merchant name. */
   categoryCounts: ReadonlyMap<string, ReadonlyMap<string, number>>;
 }
 
-export function* readHistory(ledger: Ledger): Steps<History> {
+export function* readHistory(ledger: Ledger): Steps<LedgerHistory> {
   const ids = new Set(listRows(ledger, 'incomes').map(({ id }) => id));
   const categoryCounts = new Map<string, Map<string, number>>();
   const keysByMerchant = new Map<string, string>();
@@ -31,8 +31,8 @@ export function* readHistory(ledger: Ledger): Steps<History> {
   return { ids, categoryCounts };
 }
 
-/** "Other" is where a row lands by default, so it says nothing about the user's choice. */
-function findUsualCategoryId(history: History, merchant: string): string | undefined {
+/** "Other" is the default category, so it says nothing about the user's choice. */
+function findUsualCategoryId(history: LedgerHistory, merchant: string): string | undefined {
   return [...(history.categoryCounts.get(normalizeText(merchant)) ?? [])]
     .filter(([id]) => id !== OTHER_CATEGORY_ID)
     .sort(([, left], [, right]) => right - left)[0]?.[0];
@@ -41,7 +41,7 @@ function findUsualCategoryId(history: History, merchant: string): string | undef
 /** Returns a function that chooses by the user's history, then the file's category, then words. */
 export function createCategoryChooser(
   ledger: Ledger,
-  history: History,
+  history: LedgerHistory,
 ): (merchant: string, fileCategory: string) => string {
   const idsByFileCategory = new Map<string, string | null>();
   const idsByInput = new Map<string, string>();

@@ -1,8 +1,8 @@
 import { type Day, MILLISECONDS_PER_DAY } from '../calendar/day';
 import { getOrInsert } from '../collections/maps';
+import { forEachInSteps, type Steps } from '../collections/steps';
 import { type Ledger, listRows } from '../ledger/ledger';
 import type { Expense, Income } from '../records/schema';
-import { forEachInSteps, type Steps } from '../statements/steps';
 import { normalizeText } from '../text/text';
 import { getStatementAmount, type LikelyMatch, type PlannedRow } from './plan';
 
@@ -60,7 +60,7 @@ function* listCandidates(
 }
 
 /**
- * Sets the `doubt` of each row that probably repeats one in the ledger, pairing them one to one.
+ * Sets the `reviewFlag` of each row that probably repeats one in the ledger, pairing them one to one.
  * @param fileIds The ids of all of the file's rows, including those already imported.
  */
 export function* flagLikelyMatches(
@@ -99,7 +99,7 @@ export function* flagLikelyMatches(
         ?.find(({ isMatched, isImported }) => !isMatched && (offset === 0 || !isImported));
       if (!match) return;
       match.isMatched = true;
-      row.doubt = { date: match.date, name: match.name };
+      row.reviewFlag = { date: match.date, name: match.name };
       unmatched.delete(row);
     });
   }

@@ -27,7 +27,7 @@ export interface LikelyMatch {
 }
 
 /** Why a row starts unticked. */
-export type Doubt = 'transfer' | 'repayment' | 'openingBalance' | LikelyMatch;
+export type ReviewFlag = 'transfer' | 'repayment' | 'openingBalance' | LikelyMatch;
 
 /** A statement row as it will be saved. */
 export interface PlannedRow {
@@ -41,7 +41,7 @@ export interface PlannedRow {
   note: string | null;
   categoryId: string;
   extras: ExpenseExtras;
-  doubt: Doubt | null;
+  reviewFlag: ReviewFlag | null;
 }
 
 export type RowDescription = Omit<PlannedRow, 'id' | 'record' | 'date' | 'amountMinor'>;

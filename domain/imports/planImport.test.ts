@@ -14,7 +14,7 @@ function planRows(rows, ledger = buildLedger(), choices = {}) {
   return buildDraft(ledger, lines, choices).plan;
 }
 
-test('a tidied merchant keeps the bank’s text in the note', () => {
+test('an extracted merchant name keeps the bank’s text in the note', () => {
   expect(planRows(['CARD PAYMENT TO CORNER BAKERY 0412 LEEDS,4.35,']).rows).toMatchObject([
     {
       kind: 'expense',
@@ -62,8 +62,8 @@ test.each([
   ['CREDIT CARD PAYMENT,100,', 'repayment'],
   ['SALARY TRANSFER,,100', null],
   ['CARD PAYMENT TO KIOSK,1,', null],
-])('the doubt about %s is %s', (row, doubt) => {
-  expect(planRows([row]).rows[0].doubt).toBe(doubt);
+])('the reviewFlag of %s is %s', (row, reviewFlag) => {
+  expect(planRows([row]).rows[0].reviewFlag).toBe(reviewFlag);
 });
 
 describe('a row in another currency', () => {
@@ -107,31 +107,34 @@ test.each([
 describe('an expense typed by hand', () => {
   const typed = { merchant: 'Coffee', amountMinor: 300, date: '2026-03-12' };
 
-  function listDoubts(expenses, rows) {
-    return planRows(rows, buildLedger({ expenses })).rows.map(({ doubt }) => doubt);
+  function listReviewFlags(expenses, rows) {
+    return planRows(rows, buildLedger({ expenses })).rows.map(({ reviewFlag }) => reviewFlag);
   }
 
   test('flags one of two equal rows booked soon after it', () => {
-    expect(listDoubts([typed], ['KIOSK,3,', 'KIOSK,3,'])).toEqual([
+    expect(listReviewFlags([typed], ['KIOSK,3,', 'KIOSK,3,'])).toEqual([
       { name: 'Coffee', date: '2026-03-12' },
       null,
     ]);
   });
 
   test('flags no row that is a week later', () => {
-    expect(listDoubts([{ ...typed, date: '2026-03-07' }], ['KIOSK,3,'])).toEqual([null]);
+    expect(listReviewFlags([{ ...typed, date: '2026-03-07' }], ['KIOSK,3,'])).toEqual([null]);
   });
 
   test('matches by the sum of its foreign amounts when it is split', () => {
     const part = { ...typed, splitId: 'split', foreignAmountMinor: 400, foreignCurrency: 'EUR' };
     const ledger = buildLedger({ expenses: [part, part] });
     const { rows } = planRows(['KIOSK,€4.00,', 'KIOSK,€8.00,'], ledger, { rates: { EUR: '0.9' } });
-    expect(rows.map(({ doubt }) => doubt)).toEqual([null, { name: 'Coffee', date: '2026-03-12' }]);
+    expect(rows.map(({ reviewFlag }) => reviewFlag)).toEqual([
+      null,
+      { name: 'Coffee', date: '2026-03-12' },
+    ]);
   });
 
   test('matches by the sum of its parts when it is split', () => {
     const part = { ...typed, splitId: 'split' };
-    expect(listDoubts([part, part], ['KIOSK,3,', 'KIOSK,6,'])).toEqual([
+    expect(listReviewFlags([part, part], ['KIOSK,3,', 'KIOSK,6,'])).toEqual([
       null,
       { name: 'Coffee', date: '2026-03-12' },
     ]);

@@ -1,8 +1,9 @@
-import { addMonthsToDay, type Day } from '../calendar/day';
+import { type Day } from '../calendar/day';
 import { addToTotal } from '../collections/maps';
+import { forEachInSteps, type Steps } from '../collections/steps';
 import { getUser, type Ledger } from '../ledger/ledger';
+import { getMaxRecordedDay } from '../records/fields';
 import type { SkippedRecord, Statement } from '../statements/statement';
-import { forEachInSteps, type Steps } from '../statements/steps';
 import { convertAmount } from './convertAmount';
 import { createBankRowDescriber } from './describeBankRows';
 import { ExportRowReader } from './ExportRowReader';
@@ -27,7 +28,7 @@ export function* planImport(
   options: PlanOptions,
 ): Steps<ImportPlan> {
   const user = getUser(ledger);
-  const lastAllowedDay = addMonthsToDay(options.today, 12);
+  const lastAllowedDay = getMaxRecordedDay(options.today);
   const history = yield* readHistory(ledger);
   const exportReader =
     statement.table.format === 'export' ? new ExportRowReader(ledger, statement) : null;
@@ -42,7 +43,7 @@ export function* planImport(
 
   yield* forEachInSteps(statement.rows, (row) => {
     const { record, date } = row;
-    const id = exportReader?.takeId(row) ?? createRowId(row);
+    const id = exportReader?.claimId(row) ?? createRowId(row);
     fileIds.add(id);
     if (history.ids.has(id)) return omitted.push({ record, reason: 'duplicate' });
     if (date > lastAllowedDay) return omitted.push({ record, reason: 'future' });

@@ -48,7 +48,7 @@ export function serializeLayout(layout: SavedLayout): string | null {
 }
 
 /** Any client of the API can write the field, so invalid content counts as no layout. */
-export function parseLayout({ layout }: StatementImport): SavedLayout {
+function parseLayout({ layout }: StatementImport): SavedLayout {
   try {
     return savedLayoutSchema.validateSync(JSON.parse(layout ?? '{}'), { stripUnknown: true });
   } catch {

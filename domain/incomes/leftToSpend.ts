@@ -1,8 +1,7 @@
 import { ALL_TIME, countDaysBetween, type Day, type DayRange, isInRange } from '../calendar/day';
-import { getMonthOfDay, getMonthRange } from '../calendar/month';
+import { getMonthRangeOfDay } from '../calendar/month';
 import { getUser, type Ledger, listRows } from '../ledger/ledger';
-import { sumAmounts } from '../money/amount';
-import { getSmallestAmount } from '../money/allocation';
+import { getSmallestAmount, sumAmounts } from '../money/amount';
 import { listCostsDue, sumCostsDue } from '../reminders/costs';
 import { getCashFlow } from './cashFlow';
 
@@ -24,7 +23,7 @@ export interface LeftToSpendFigures {
 
 export function getLeftToSpend(ledger: Ledger, today: Day): LeftToSpendFigures {
   const user = getUser(ledger);
-  const range = getMonthRange(getMonthOfDay(today, user.monthStartDay), user.monthStartDay);
+  const range = getMonthRangeOfDay(today, user.monthStartDay);
   const { incomeMinor, spentMinor, netMinor } = getCashFlow(ledger, range);
   const savedMinor = sumAmounts(
     listRows(ledger, 'contributions').filter(({ date }) => isInRange(date, range)),

@@ -9,7 +9,7 @@ import { getNextOccurrence } from '../reminders/recurrence';
 import { normalizeText } from '../text/text';
 import { type Change, createRow } from '../writes/changes';
 
-export const INCOME_SCHEDULES = {
+const INCOME_SCHEDULES = {
   monthly: { repeat: 'monthly', repeatInterval: 1 },
   weekly: { repeat: 'weekly', repeatInterval: 1 },
   fortnightly: { repeat: 'weekly', repeatInterval: 2 },

@@ -1,7 +1,6 @@
-import { addMonths, listMonths, type Month } from '../calendar/month';
+import { addMonths, listMonthsEndingWith, type Month } from '../calendar/month';
 import { getTotalsByMonth } from '../expenses/totals';
 import type { Ledger } from '../ledger/ledger';
-import { divideAmount, sumAmounts } from '../money/amount';
 
 const BASELINE_MONTH_COUNT = 3;
 
@@ -12,13 +11,5 @@ export function isBeforeFirstExpense(ledger: Ledger, month: Month): boolean {
 
 /** The three months before `month`, oldest first, with which its spending is compared. */
 export function listBaselineMonths(month: Month): Month[] {
-  return listMonths(addMonths(month, -BASELINE_MONTH_COUNT), addMonths(month, -1));
-}
-
-/** The rounded mean. `amounts` must not be empty. */
-export function getAverageAmount(amounts: readonly number[]): number {
-  return divideAmount(
-    sumAmounts(amounts, (amount) => amount),
-    amounts.length,
-  );
+  return listMonthsEndingWith(addMonths(month, -1), BASELINE_MONTH_COUNT);
 }

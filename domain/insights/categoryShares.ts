@@ -1,7 +1,8 @@
 import type { DayRange } from '../calendar/day';
+import { sumByCategory } from '../categories/breakdown';
 import { listCategories } from '../categories/queries';
-import { addToTotal, memoizeByIdentity } from '../collections/maps';
-import { getSignedAmount, isEverydayExpense } from '../expenses/amounts';
+import { memoizeByIdentity } from '../collections/maps';
+import { isEverydayExpense } from '../expenses/amounts';
 import { listExpensesByMonth } from '../expenses/queries';
 import type { CategoryTotals, Ledger } from '../ledger/ledger';
 import { sumAmounts } from '../money/amount';
@@ -15,17 +16,13 @@ export interface CategoryShare {
   percent: number | null;
 }
 
-const sumByCategory = memoizeByIdentity((expenses: readonly Expense[]): CategoryTotals => {
-  const totals = new Map<string, number>();
-  for (const expense of expenses.filter(isEverydayExpense)) {
-    addToTotal(totals, expense.categoryId, getSignedAmount(expense));
-  }
-  return totals;
-});
+const sumEverydayByCategory = memoizeByIdentity((expenses: readonly Expense[]): CategoryTotals =>
+  sumByCategory(expenses.filter(isEverydayExpense)),
+);
 
 /** Everyday spending in `range` by category, largest first. A category at zero is left out. */
 export function listCategoryShares(ledger: Ledger, range: DayRange): CategoryShare[] {
-  const monthTotals = listExpensesByMonth(ledger, range).map(sumByCategory);
+  const monthTotals = listExpensesByMonth(ledger, range).map(sumEverydayByCategory);
   const lines = listCategories(ledger).map((category) => ({
     category,
     spentMinor: sumAmounts(monthTotals, (totals) => totals.get(category.id) ?? 0),

@@ -2,7 +2,7 @@ import { ALL_TIME, type Day } from '../calendar/day';
 import { getMonthOfDay } from '../calendar/month';
 import { getUser, type Ledger } from '../ledger/ledger';
 import type { Merchant } from '../merchants/merchants';
-import { sumAmounts } from '../money/amount';
+import { getAverageAmount, sumAmounts } from '../money/amount';
 import { type CostDue, getRangeAhead, listCostsDue, sumCostsDue } from '../reminders/costs';
 import {
   getCoveredMerchantKeys,
@@ -10,11 +10,10 @@ import {
   listMerchantHistories,
   listUnscheduledTotals,
 } from './merchantHistory';
-import { getAverageAmount } from './baseline';
 
 export const FORECAST_DAY_COUNT = 30;
 
-export interface RecurringCost {
+interface RecurringCost {
   merchant: Merchant;
   /** Its mean total in the last three whole months. */
   amountMinor: number;

@@ -3,14 +3,14 @@ import { TODAY } from '../../test/support/recommendations';
 import { DEFAULT_CATEGORIES } from '../records/defaultCategories';
 import { buildDismissal, buildDismissalUndo, listRecommendations } from './recommendations';
 
-test('the most money at stake comes first', () => {
+test('the largest impact comes first', () => {
   const categoryId = DEFAULT_CATEGORIES.travel.id;
   const ledger = buildLedger({
     budgets: [{}, { categoryId }],
     expenses: [{ amountMinor: 10_500 }, { amountMinor: 30_000, categoryId }],
   });
 
-  expect(listRecommendations(ledger, TODAY).map(({ stakeMinor }) => stakeMinor)).toEqual([
+  expect(listRecommendations(ledger, TODAY).map(({ impactMinor }) => impactMinor)).toEqual([
     20_000, 500,
   ]);
 });

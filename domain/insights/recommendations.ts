@@ -34,15 +34,15 @@ export function getRecommendationKey({ kind, subject }: Recommendation): string 
   return `${kind}:${subject}`;
 }
 
-function compareByStake(left: Recommendation, right: Recommendation): number {
+function compareByImpact(left: Recommendation, right: Recommendation): number {
   return (
-    Number(right.stakeMinor === null) - Number(left.stakeMinor === null) ||
-    (right.stakeMinor ?? 0) - (left.stakeMinor ?? 0) ||
+    Number(right.impactMinor === null) - Number(left.impactMinor === null) ||
+    (right.impactMinor ?? 0) - (left.impactMinor ?? 0) ||
     compareStrings(getRecommendationKey(left), getRecommendationKey(right))
   );
 }
 
-/** Deadlines first, then by the money at stake, without this month's dismissed ones. */
+/** Deadlines first, then by `impactMinor`, without this month's dismissed ones. */
 export function listRecommendations(ledger: Ledger, today: Day): Recommendation[] {
   const user = getUser(ledger);
   const month = getMonthOfDay(today, user.monthStartDay);
@@ -59,7 +59,7 @@ export function listRecommendations(ledger: Ledger, today: Day): Recommendation[
   const dismissedKeys = new Set(dismissals.map(({ recommendationKey }) => recommendationKey));
   return RULES.flatMap((applyRule) => applyRule(context))
     .filter((recommendation) => !dismissedKeys.has(getRecommendationKey(recommendation)))
-    .sort(compareByStake);
+    .sort(compareByImpact);
 }
 
 function deriveDismissalId(recommendation: Recommendation, month: Month): string {

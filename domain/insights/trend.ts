@@ -1,4 +1,4 @@
-import { addMonths, countMonthsBetween, listMonths, type Month } from '../calendar/month';
+import { countMonthsBetween, listMonthsEndingWith, type Month } from '../calendar/month';
 import { getEverydayTotal } from '../expenses/totals';
 import type { Ledger } from '../ledger/ledger';
 import { isBeforeFirstExpense } from './baseline';
@@ -17,7 +17,7 @@ const LONG_TREND_MONTH_COUNT = 12;
 export function listTrendMonths({ first, last }: MonthSpan): Month[] {
   const isShort = countMonthsBetween(first, last) < SHORT_TREND_MONTH_COUNT;
   const monthCount = isShort ? SHORT_TREND_MONTH_COUNT : LONG_TREND_MONTH_COUNT;
-  return listMonths(addMonths(last, 1 - monthCount), last);
+  return listMonthsEndingWith(last, monthCount);
 }
 
 export function getTrend(ledger: Ledger, span: MonthSpan): TrendPoint[] {

@@ -14,7 +14,7 @@ test('spellings that differ in case, accents or spaces are one merchant', () => 
   expect(merchants.map(({ key, expenses }) => [key, expenses.length])).toEqual([['cafe rouge', 3]]);
 });
 
-test('a merchant shows its commonest spelling across months', () => {
+test('a merchant shows its most frequent spelling across months', () => {
   const [merchant] = listAll([
     { merchant: 'Café Rouge', date: '2026-04-01' },
     { merchant: 'Café Rouge', date: '2026-05-01' },
@@ -24,7 +24,7 @@ test('a merchant shows its commonest spelling across months', () => {
   expect(merchant.name).toBe('Café Rouge');
 });
 
-test('a merchant’s category is its commonest one', () => {
+test('a merchant’s category is its most frequent one', () => {
   const [merchant] = listAll(
     [groceries, groceries, food].map(({ id }) => ({ merchant: 'Market', categoryId: id })),
   );

@@ -8,27 +8,27 @@ import { normalizeText } from '../text/text';
 export interface Merchant {
   /** The `normalizeText` form that all of its spellings share. */
   key: string;
-  /** Its commonest spelling. */
+  /** Its most frequent spelling. */
   name: string;
-  /** Its commonest category. */
+  /** Its most frequent category. */
   categoryId: string;
   /** Newest first. */
   expenses: readonly Expense[];
 }
 
 /** Of equally common values, the first wins. */
-function findCommonest(values: readonly string[]): string {
+function findMostFrequent(values: readonly string[]): string {
   const counts = new Map<string, number>();
   for (const value of values) addToTotal(counts, value, 1);
-  const [commonest] = [...counts].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
-  return commonest;
+  const [mostFrequent] = [...counts].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  return mostFrequent;
 }
 
 function buildMerchant(key: string, expenses: readonly Expense[]): Merchant {
   return {
     key,
-    name: findCommonest(expenses.map((expense) => expense.merchant ?? key)).trim(),
-    categoryId: findCommonest(expenses.map((expense) => expense.categoryId)),
+    name: findMostFrequent(expenses.map((expense) => expense.merchant ?? key)).trim(),
+    categoryId: findMostFrequent(expenses.map((expense) => expense.categoryId)),
     expenses,
   };
 }

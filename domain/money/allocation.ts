@@ -1,10 +1,4 @@
-import { type MoneyUnit, scaleAmount, sumAmounts } from './amount';
-import { getCurrency } from './currency';
-
-/** The currency's smallest coin in minor units: 1, or 100 for yen stored with two decimals. */
-export function getSmallestAmount(unit: MoneyUnit): number {
-  return scaleAmount(1, getCurrency(unit.currency).digits, unit.minorDigits);
-}
+import { getSmallestAmount, type MoneyUnit, sumAmounts } from './amount';
 
 /**
  * Divides `totalMinor` in proportion to positive integer `weights`. Running totals are rounded,

@@ -11,6 +11,11 @@ export interface MoneyUnit {
 
 export const MAX_MAJOR_AMOUNT = 10_000_000;
 
+/** `MAX_MAJOR_AMOUNT` in minor units. */
+export function getMaxAmount(minorDigits: number): number {
+  return MAX_MAJOR_AMOUNT * 10 ** minorDigits;
+}
+
 /** The unit of `currency` at its own number of decimals. */
 export function getNativeUnit(currency: string): MoneyUnit {
   return { currency, minorDigits: getCurrency(currency).digits };
@@ -39,4 +44,22 @@ export function divideAmount(amountMinor: number, divisor: number): number {
 /** Restates an amount with more decimals. `toDigits` is never below `fromDigits`, so it is exact. */
 export function scaleAmount(amountMinor: number, fromDigits: number, toDigits: number): number {
   return assertMinor(amountMinor * 10 ** (toDigits - fromDigits));
+}
+
+export function divideRoundingUp(dividend: number, divisor: number): number {
+  const remainder = dividend % divisor;
+  return (dividend - remainder) / divisor + (remainder > 0 ? 1 : 0);
+}
+
+/** The rounded mean. `amounts` must not be empty. */
+export function getAverageAmount(amounts: readonly number[]): number {
+  return divideAmount(
+    sumAmounts(amounts, (amount) => amount),
+    amounts.length,
+  );
+}
+
+/** The currency's smallest coin in minor units: 1, or 100 for yen stored with two decimals. */
+export function getSmallestAmount(unit: MoneyUnit): number {
+  return scaleAmount(1, getCurrency(unit.currency).digits, unit.minorDigits);
 }

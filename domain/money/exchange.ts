@@ -1,6 +1,6 @@
 /** A rate is decimal text: units of the account's currency for one unit of a foreign currency. */
 import { formatInteger } from '../text/text';
-import { MAX_MAJOR_AMOUNT, type MoneyUnit, scaleAmount } from './amount';
+import { getMaxAmount, MAX_MAJOR_AMOUNT, type MoneyUnit, scaleAmount } from './amount';
 import { getCurrency } from './currency';
 import { type DecimalDigits, type ParsedAmount, readDecimalDigits, stripCurrency } from './parse';
 
@@ -58,7 +58,7 @@ export function convertAtRate(
   const converted = Number((dividend * 2n + divisor) / (divisor * 2n));
 
   if (converted === 0) return { error: `That comes to 0 ${homeUnit.currency}` };
-  if (converted > MAX_MAJOR_AMOUNT * 10 ** homeDigits) {
+  if (converted > getMaxAmount(homeDigits)) {
     return { error: `That comes to over ${formatInteger(MAX_MAJOR_AMOUNT)} ${homeUnit.currency}` };
   }
   return { amountMinor: scaleAmount(converted, homeDigits, homeUnit.minorDigits) };

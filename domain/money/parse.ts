@@ -1,5 +1,5 @@
 import { formatCount, formatInteger } from '../text/text';
-import { MAX_MAJOR_AMOUNT, type MoneyUnit } from './amount';
+import { getMaxAmount, MAX_MAJOR_AMOUNT, type MoneyUnit } from './amount';
 import { getCurrency, isCurrencyCode } from './currency';
 import { formatPlainAmount } from './format';
 
@@ -73,7 +73,7 @@ export function parseAmount(
   if (!reading) return { error: 'Enter a number, such as 12.50' };
   if (reading.fraction.length > digits) return { error: describeDecimals(code, digits) };
   const amountMinor = convertToMinor(reading, unit.minorDigits);
-  return amountMinor > MAX_MAJOR_AMOUNT * 10 ** unit.minorDigits
+  return amountMinor > getMaxAmount(unit.minorDigits)
     ? { error: `The most you can enter is ${formatInteger(MAX_MAJOR_AMOUNT)}` }
     : { amountMinor };
 }

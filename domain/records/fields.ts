@@ -7,7 +7,7 @@ import * as yup from 'yup';
 import { addMonthsToDay, type Day, isDay } from '../calendar/day';
 import { type Instant, parseInstant } from '../calendar/instant';
 import type { Month } from '../calendar/month';
-import { MAX_MAJOR_AMOUNT } from '../money/amount';
+import { getMaxAmount, MAX_MAJOR_AMOUNT } from '../money/amount';
 import { isCurrencyCode } from '../money/currency';
 import { formatInteger } from '../text/text';
 
@@ -21,8 +21,9 @@ export type Field<Value> = yup.Schema<Value, yup.AnyObject, unknown, yup.Flags>;
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
-export const MAX_ODOMETER_READING = 9_999_999;
+export const NOT_POSITIVE_MESSAGE = 'Must be more than 0';
 
+const MAX_ODOMETER_READING = 9_999_999;
 const REQUIRED = 'Required';
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 // With the `u` flag, the surrogate range matches only a surrogate that has lost its pair.
@@ -85,8 +86,7 @@ function defineMoney(message: string, hasValidSign: (value: number) => boolean):
       message: `Must be at most ${formatInteger(MAX_MAJOR_AMOUNT)}`,
       skipAbsent: true,
       test: (value, { options }) =>
-        Math.abs(value) <=
-        MAX_MAJOR_AMOUNT * 10 ** (options.context as ValidationContext).minorDigits,
+        Math.abs(value) <= getMaxAmount((options.context as ValidationContext).minorDigits),
     })
     .meta({ isMoney: true });
 }
@@ -125,13 +125,17 @@ export const flag: Field<boolean> = yup
   .default(false);
 
 export const day = defineString<Day>('Must be a real date, as YYYY-MM-DD', isDay);
+export function getMaxRecordedDay(today: Day): Day {
+  return addMonthsToDay(today, 12);
+}
+
 /** The day of something that happened. Plans and expiry dates use `day`. */
 export const recordedDay = day.test({
   name: 'horizon',
   message: 'Can’t be more than a year from today',
   skipAbsent: true,
   test: (value, { options }) =>
-    value <= addMonthsToDay((options.context as ValidationContext).today, 12),
+    value <= getMaxRecordedDay((options.context as ValidationContext).today),
 });
 export const month = defineString<Month>('Must be a month, as YYYY-MM', (value) =>
   isDay(`${value}-01`),
@@ -145,7 +149,7 @@ export const instant = defineString<Instant>(
   (value) => parseInstant(value) ?? value,
 );
 
-export const positiveMoney = defineMoney('Must be more than 0', (value) => value > 0);
+export const positiveMoney = defineMoney(NOT_POSITIVE_MESSAGE, (value) => value > 0);
 export const nonNegativeMoney = defineMoney('Can’t be below 0', (value) => value >= 0);
 export const nonZeroMoney = defineMoney('Can’t be 0', (value) => value !== 0);
 export const currencyCode = defineString<string>('Must be an ISO 4217 code', isCurrencyCode);

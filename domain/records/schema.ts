@@ -14,7 +14,7 @@ import { reminders } from './tables/reminders';
 import { timelineEntries } from './tables/timeline';
 import { mileageLogs, vehicles } from './tables/vehicles';
 
-export const TABLES = {
+const TABLES = {
   users,
   categories,
   budgets,
@@ -54,8 +54,8 @@ export type StatementImport = RowOf<typeof imports>;
 export type Expense = RowOf<typeof expenses>;
 export type Income = RowOf<typeof incomes>;
 export type Attachment = RowOf<typeof attachments>;
-export type Dismissal = RowOf<typeof dismissals>;
-export type DeviceToken = RowOf<typeof deviceTokens>;
+type Dismissal = RowOf<typeof dismissals>;
+type DeviceToken = RowOf<typeof deviceTokens>;
 
 interface RowByTable {
   users: User;

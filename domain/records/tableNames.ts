@@ -21,10 +21,6 @@ export const TABLE_NAMES = [
 
 export type TableName = (typeof TABLE_NAMES)[number];
 
-export function isTableName(value: unknown): value is TableName {
-  return TABLE_NAMES.includes(value as TableName);
-}
-
 /** Builds an object with one entry for each table. */
 export function mapTables<Value>(getValue: (table: TableName) => Value): Record<TableName, Value> {
   return Object.fromEntries(TABLE_NAMES.map((table) => [table, getValue(table)])) as Record<

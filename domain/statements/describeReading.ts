@@ -1,5 +1,5 @@
 import { formatDay } from '../calendar/format';
-import { AMOUNT_DIGITS, getValue, readAmount } from './cells/amounts';
+import { AMOUNT_DIGITS, getSignedValue, readAmount } from './cells/amounts';
 import { readDate } from './cells/dates';
 import type { Conventions } from './statement';
 
@@ -10,10 +10,10 @@ export function describeReading(
 ): string {
   const amount = readAmount(cell);
   if (answer === '.' || answer === ',') {
-    return amount ? String(getValue(amount, answer) / 10 ** AMOUNT_DIGITS) : cell;
+    return amount ? String(getSignedValue(amount, answer) / 10 ** AMOUNT_DIGITS) : cell;
   }
   if (answer === 'negative' || answer === 'positive') {
-    const isNegative = amount !== null && getValue(amount) < 0;
+    const isNegative = amount !== null && getSignedValue(amount) < 0;
     return isNegative === (answer === 'negative') ? 'money out' : 'money in';
   }
   const day = readDate(cell)[answer];

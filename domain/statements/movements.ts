@@ -1,7 +1,7 @@
-import { type AmountCell, type DecimalMark, getValue } from './cells/amounts';
+import { forEachInSteps, mapInSteps, type Steps } from '../collections/steps';
+import { type AmountCell, type DecimalMark, getSignedValue } from './cells/amounts';
 import { type Direction, readDirection } from './cells/keywords';
 import type { Entry } from './readEntries';
-import { forEachInSteps, mapInSteps, type Steps } from './steps';
 import { getCell } from './table';
 
 /** An entry's figures, with the signs that the file gives them. */
@@ -26,7 +26,7 @@ export interface MovementOptions {
 
 function readMovement(entry: Entry, options: MovementOptions): Movement {
   const readValue = (cell: AmountCell | null): number =>
-    cell ? getValue(cell, options.decimalMark) : 0;
+    cell ? getSignedValue(cell, options.decimalMark) : 0;
   const { amount, fee, balance } = entry.money;
   const debit = readValue(entry.money.debit);
   const credit = readValue(entry.money.credit);
@@ -74,8 +74,10 @@ export function* readMovements(
   const oldestFirst = yield* listChanges(-1);
   const newestFirst = yield* listChanges(1);
   // Rows of equal amounts fit their balances in both orders, and then the dates decide.
-  const lead = oldestFirst.filter(Boolean).length - newestFirst.filter(Boolean).length;
-  const isOldestFirst = lead === 0 ? options.areDatesAscending : lead > 0;
+  const matchCountDifference =
+    oldestFirst.filter(Boolean).length - newestFirst.filter(Boolean).length;
+  const isOldestFirst =
+    matchCountDifference === 0 ? options.areDatesAscending : matchCountDifference > 0;
   yield* forEachInSteps(movements, (movement, index) => {
     movement.balanceChange = (isOldestFirst ? oldestFirst : newestFirst)[index] ?? 0;
   });

@@ -1,12 +1,12 @@
 import { getOrInsert } from '../collections/maps';
-import { type AmountCell, getValue, readAmount } from './cells/amounts';
+import { forEachInSteps, type Steps } from '../collections/steps';
+import { type AmountCell, getSignedValue, readAmount } from './cells/amounts';
 import { type DateReadings, hasReading, readDate } from './cells/dates';
 import { BALANCE_LINE, readStatus, TOTAL_LINE } from './cells/keywords';
 import { toWords } from './cells/words';
 import { scoreHeader } from './csv/headerNames';
 import type { SkipReason } from './reasons';
 import type { SkippedRecord } from './statement';
-import { forEachInSteps, type Steps } from './steps';
 import {
   type ColumnIndexes,
   type ColumnRole,
@@ -79,7 +79,7 @@ function readDated(
   const money = readMoney(record, columns);
   if (!money || !(money.amount ?? money.debit ?? money.credit)) return 'badAmount';
   const cells = [money.amount, money.debit, money.credit, money.fee];
-  return cells.some((cell) => cell && getValue(cell) !== 0) ? money : 'zero';
+  return cells.some((cell) => cell && getSignedValue(cell) !== 0) ? money : 'zero';
 }
 
 /** The text of a record that has no date and no amount. Empty for any other record. */
@@ -104,7 +104,7 @@ function endsWithTotal(entries: readonly Entry[]): boolean {
   if (entries.length < 3 || !last?.record.cells.some((cell) => TOTAL_LINE.test(toWords(cell))))
     return false;
   return (['amount', 'debit', 'credit'] as const).every((role) => {
-    const readValue = ({ money }: Entry): number => (money[role] ? getValue(money[role]) : 0);
+    const readValue = ({ money }: Entry): number => (money[role] ? getSignedValue(money[role]) : 0);
     return (
       entries.slice(0, -1).reduce((sum, entry) => sum + readValue(entry), 0) === readValue(last)
     );

@@ -1,8 +1,8 @@
 import { Parser } from 'htmlparser2';
 
+import type { Steps } from '../collections/steps';
 import { cleanCell } from './cells/words';
 import { assertRowCount } from './limits';
-import type { Steps } from './steps';
 import { createFixedTable, StatementError, type Table, type TableRecord } from './table';
 
 const ROLES = [

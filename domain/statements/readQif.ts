@@ -1,6 +1,6 @@
+import { forEachInSteps, type Steps } from '../collections/steps';
 import { cleanCell } from './cells/words';
 import { assertRowCount } from './limits';
-import { forEachInSteps, type Steps } from './steps';
 import { createFixedTable, StatementError, type Table, type TableRecord } from './table';
 
 const ROLES = ['date', 'amount', 'payee', 'note', 'category', 'type', 'account'] as const;

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/day';
+import { forEachInSteps, type Steps } from '../collections/steps';
 import { findDateOrder } from './conventions/dateOrder';
 import { findDecimalMark } from './conventions/decimalMark';
 import type { Finding } from './conventions/finding';
@@ -10,7 +11,6 @@ import { readMovements } from './movements';
 import { type Entry, readEntries } from './readEntries';
 import { readRowText } from './rowText';
 import type { Conventions, Layout, Question, Statement, StatementRow } from './statement';
-import { forEachInSteps, type Steps } from './steps';
 import { type ColumnIndexes, findRole, getCell, type Table } from './table';
 
 function applyCorrections(detected: ColumnIndexes, roles: Layout['roles'] = {}): ColumnIndexes {

@@ -1,11 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
+import type { Steps } from '../collections/steps';
 import { readCsv } from './csv/readCsv';
 import { assertByteCount } from './limits';
 import { readOfx } from './readOfx';
 import { readQif } from './readQif';
-import type { Steps } from './steps';
 import { StatementError, type Table } from './table';
 
 const SAMPLE_LENGTH = 4096;

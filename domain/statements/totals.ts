@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day';
 
 /** Both sums are positive. The dates are null if there are no rows. */
-export interface Totals {
+export interface StatementTotals {
   outCount: number;
   outMinor: number;
   inCount: number;
@@ -14,8 +14,8 @@ export interface Totals {
 export function sumRows<Row extends { date: Day }>(
   rows: readonly Row[],
   getSignedMinor: (row: Row) => number,
-): Totals {
-  const totals: Totals = {
+): StatementTotals {
+  const totals: StatementTotals = {
     outCount: 0,
     outMinor: 0,
     inCount: 0,
@@ -36,4 +36,8 @@ export function sumRows<Row extends { date: Day }>(
     if (totals.lastDate === null || row.date > totals.lastDate) totals.lastDate = row.date;
   }
   return totals;
+}
+
+export function countRows({ outCount, inCount }: StatementTotals): number {
+  return outCount + inCount;
 }

@@ -2,13 +2,13 @@ import { addDays, type Day } from '../calendar/day';
 import { addMonths, getMonthOfDay, listMonths, type Month } from '../calendar/month';
 import { getEverydayTotal, getTotalsByMonth } from '../expenses/totals';
 import { getUser, type Ledger } from '../ledger/ledger';
-import { divideAmount, type MoneyUnit, sumAmounts } from '../money/amount';
+import { getAverageAmount, type MoneyUnit } from '../money/amount';
 import { formatMoney } from '../money/format';
 import type { TimelineEntry } from '../records/schema';
 
 const WINDOW_MONTH_COUNT = 6;
 
-export interface MonthlyAverage {
+interface MonthlyAverage {
   averageMinor: number;
   monthCount: number;
 }
@@ -20,8 +20,8 @@ export interface SpendingComparison {
 
 function getMonthlyAverage(ledger: Ledger, months: readonly Month[]): MonthlyAverage | null {
   if (months.length === 0) return null;
-  const totalMinor = sumAmounts(months, (month) => getEverydayTotal(ledger, month));
-  return { averageMinor: divideAmount(totalMinor, months.length), monthCount: months.length };
+  const totals = months.map((month) => getEverydayTotal(ledger, month));
+  return { averageMinor: getAverageAmount(totals), monthCount: months.length };
 }
 
 /**

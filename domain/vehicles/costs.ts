@@ -6,7 +6,7 @@ import {
   getYearRange,
   isInRange,
 } from '../calendar/day';
-import { getMonthOfDay, getMonthRange } from '../calendar/month';
+import { getMonthRangeOfDay } from '../calendar/month';
 import { getOrInsert, groupBy, memoizeByIdentity } from '../collections/maps';
 import { sumExpenses } from '../expenses/amounts';
 import { compareNewestFirst } from '../expenses/queries';
@@ -54,7 +54,7 @@ function getCostPeriodRange(ledger: Ledger, period: CostPeriod, today: Day): Day
   const { monthStartDay } = getUser(ledger);
   switch (period) {
     case 'month':
-      return getMonthRange(getMonthOfDay(today, monthStartDay), monthStartDay);
+      return getMonthRangeOfDay(today, monthStartDay);
     case 'year':
       return getYearRange(getYear(today));
     case 'lifetime':

@@ -1,6 +1,5 @@
-import { sumExpenses } from '../expenses/amounts';
+import { describeExpenses } from '../expenses/describeExpenses';
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
-import { formatMoney } from '../money/format';
 import { formatCount } from '../text/text';
 import { listCosts } from './costs';
 import { listReadings } from './readings';
@@ -8,7 +7,6 @@ import { listReadings } from './readings';
 /** Tells the user what is deleted with the vehicle, and what is only unlinked. */
 export function describeVehicleDeletion(ledger: Ledger, vehicleId: string): string {
   const costs = listCosts(ledger, vehicleId);
-  const total = formatMoney(sumExpenses(costs), getUser(ledger));
   const readingCount = listReadings(ledger, vehicleId).length;
   const documentCount = findRows(ledger, 'vehicle-documents', 'vehicleId', vehicleId).length;
   const reminderCount = findRows(ledger, 'reminders', 'vehicleId', vehicleId).filter(
@@ -22,7 +20,7 @@ export function describeVehicleDeletion(ledger: Ledger, vehicleId: string): stri
   const sentences = [
     deletedItems.length > 0 && `So will its ${deletedItems.join(' and ')}.`,
     costs.length > 0 &&
-      `${formatCount(costs.length, 'expense')}, ${total}, will stay in your spending, without a vehicle.`,
+      `${describeExpenses(costs, getUser(ledger))}, will stay in your spending, without a vehicle.`,
     reminderCount > 0 && `${formatCount(reminderCount, 'reminder')} will stay in Reminders.`,
   ];
   return sentences.filter(Boolean).join(' ') || 'It has no records.';

@@ -1,9 +1,10 @@
 import { convertToMinor, readDecimalDigits } from '../money/parse';
+import { NOT_POSITIVE_MESSAGE } from '../records/fields';
 import type { Expense } from '../records/schema';
+import { MAX_FUEL_QUANTITY_MILLI } from '../records/tables/expenses';
 import { formatInteger } from '../text/text';
 
 const QUANTITY_DECIMALS = 3;
-const MAX_QUANTITY = 10_000;
 export const MILLI_PER_UNIT = 10 ** QUANTITY_DECIMALS;
 
 const UNIT_SYMBOLS = { litre: 'L', uk_gallon: 'UK gal', us_gallon: 'US gal', kwh: 'kWh' };
@@ -33,9 +34,10 @@ export function parseFuelQuantity(text: string): { value: number | null; error?:
     return { value: null, error: `Use up to ${QUANTITY_DECIMALS} decimals` };
   }
   const value = convertToMinor(digits, QUANTITY_DECIMALS);
-  if (value === 0) return { value: null, error: 'Must be more than 0' };
-  if (value > MAX_QUANTITY * MILLI_PER_UNIT) {
-    return { value: null, error: `Must be at most ${formatInteger(MAX_QUANTITY)}` };
+  if (value === 0) return { value: null, error: NOT_POSITIVE_MESSAGE };
+  if (value > MAX_FUEL_QUANTITY_MILLI) {
+    const maxQuantity = formatInteger(MAX_FUEL_QUANTITY_MILLI / MILLI_PER_UNIT);
+    return { value: null, error: `Must be at most ${maxQuantity}` };
   }
   return { value };
 }

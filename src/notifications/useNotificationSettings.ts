@@ -8,7 +8,7 @@ const IS_ENABLED = { name: 'notificationsEnabled', defaultValue: true };
 const WAS_REQUESTED = { name: 'notificationPermissionRequested', defaultValue: false };
 
 /** `off` is the user's choice in the app, and `denied` their choice in the system. */
-export type NotificationStatus = 'loading' | 'off' | 'notRequested' | 'denied' | 'on';
+type NotificationStatus = 'loading' | 'off' | 'notRequested' | 'denied' | 'on';
 
 interface NotificationSettings {
   status: NotificationStatus;

@@ -1,9 +1,9 @@
 import type { Cipher, KeyValueStorage } from '@/device/storage';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 // Android cannot read back a value of about 2 MB or more.
-export const MAX_VALUE_LENGTH = 500_000;
+const MAX_VALUE_LENGTH = 500_000;
 
 // Neither character is in base64, nor in a name.
 const PARTS_MARKER = '*';

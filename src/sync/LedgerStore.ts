@@ -70,7 +70,7 @@ export class LedgerStore {
 
   /**
    * Stores new entries. `preview` is the visible ledger before and after them, which spares laying
-   * the whole queue over again unless a pull landed meanwhile.
+   * the whole queue over again unless a pull was stored meanwhile.
    */
   async appendEntries(
     entries: readonly Omit<QueueEntry, 'sequence'>[],

@@ -13,7 +13,7 @@ import { Mutex } from './Mutex';
 import { getEntryAction, type QueueEntry, type RejectedEntry, serializeAction } from './queueEntry';
 import { yieldIfBusy } from './scheduling';
 
-export const WRITES_PER_JOB_ENTRY = 500;
+const WRITES_PER_JOB_ENTRY = 500;
 
 /** A function is called with the whole, current ledger, after every earlier commit has finished. */
 export type ChangeSource = readonly Change[] | ((ledger: Ledger) => readonly Change[]);
@@ -81,8 +81,7 @@ export class LedgerWriter {
     const { minorDigits } = getUser(before);
     const parser = new RowParser({ today: getLocalDay(now), minorDigits });
     const chunks = splitIntoChunks(changes, writesPerEntry);
-    const job =
-      chunks.length > 1 ? { lastEntryId: createId(), entryCount: chunks.length } : undefined;
+    const job = chunks.length > 1 ? { lastEntryId: createId() } : undefined;
     // Each entry takes two steps: it is built, and it is stored.
     const finishStep = async (stepIndex: number): Promise<void> => {
       onProgress?.((stepIndex + 1) / (2 * chunks.length));

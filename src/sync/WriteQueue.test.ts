@@ -50,7 +50,7 @@ test('a damaged entry is reported, not dropped in silence', async () => {
 });
 
 describe('a job', () => {
-  const job = { lastEntryId: 'c', entryCount: 3 };
+  const job = { lastEntryId: 'c' };
   const entries = ['a', 'b', 'c'].map((id) => buildEntry(id, job));
 
   test('is dropped whole if a crash cut off its storing', async () => {

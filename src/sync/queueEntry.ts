@@ -3,10 +3,9 @@ import { fillDefaults, omitDefaults } from '@waypurse/domain/records/rows';
 import { type Action, scaleAction, type Write } from '@waypurse/domain/writes/write';
 
 /** Shared by the entries of one bulk job. */
-export interface Job {
+interface Job {
   /** Identifies the job. It is wholly stored exactly when this entry is. */
   lastEntryId: string;
-  entryCount: number;
 }
 
 /** One user action, or one part of a bulk job. It never changes once it may have been sent. */

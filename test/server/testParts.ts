@@ -11,7 +11,7 @@ import type { Store } from '@waypurse/server/src/store/store';
 import { pino } from 'pino';
 
 /** Follows `baseClock`, at an offset that a test can change. */
-export class TestClock implements Clock {
+class TestClock implements Clock {
   private offsetMs = 0;
 
   constructor(private readonly baseClock: Clock = { now: () => Date.now() }) {}

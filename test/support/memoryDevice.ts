@@ -61,7 +61,7 @@ export class MemorySecrets implements SecretStorage {
   }
 }
 
-export class MemoryConnectivity implements Connectivity {
+class MemoryConnectivity implements Connectivity {
   private readonly listeners = new Set<(isConnected: boolean) => void>();
 
   subscribe(listener: (isConnected: boolean) => void) {

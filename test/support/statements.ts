@@ -6,8 +6,8 @@ import { prepareDraft } from '@waypurse/domain/imports/draft';
 import { NO_EDITS } from '@waypurse/domain/imports/review';
 import { readStatement } from '@waypurse/domain/statements/readStatement';
 import { readTable } from '@waypurse/domain/statements/readTable';
-import { runSteps } from '@waypurse/domain/statements/steps';
 
+import { runSteps } from '../../dev/runSteps';
 import { applyChanges } from './ledger';
 
 /** `content` is bytes, text, or an array of lines. */

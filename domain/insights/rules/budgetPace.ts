@@ -62,7 +62,7 @@ export function findProjectedOverspends(context: RuleContext): Recommendation[] 
       subject: category.id,
       title: `${category.name} is on pace to pass its limit on ${formatDay(addDays(today, dayCountToLimit), today)}`,
       detail: `It would end the month ${formatAmount(excessMinor)} over. ${formatAmount(dailyMinor)} a day keeps it within budget.`,
-      stakeMinor: excessMinor,
+      impactMinor: excessMinor,
       action: {
         type: 'open_expenses',
         filter: { month, categoryId: category.id, isEverydayOnly: true },

@@ -10,11 +10,11 @@ function buildDailyExpenses(amounts, values = {}) {
 }
 
 describe('a category over budget', () => {
-  test('has its excess at stake', () => {
+  test('has its excess as its impact', () => {
     const values = { budgets: [{}], expenses: [{ amountMinor: 11_600 }] };
 
     expect(findRecommendations('over_budget', values)).toMatchObject([
-      { title: 'Food is £16.00 over budget', stakeMinor: 1600 },
+      { title: 'Food is £16.00 over budget', impactMinor: 1600 },
     ]);
   });
 

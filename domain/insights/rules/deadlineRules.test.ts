@@ -9,7 +9,7 @@ describe('a goal', () => {
 
   test('is behind when its pace is below the required amount', () => {
     expect(findGoalsBehind(10_000)).toMatchObject([
-      { detail: 'It needs £220.00 a month, and your pace is £100.00.', stakeMinor: 12_000 },
+      { detail: 'It needs £220.00 a month, and your pace is £100.00.', impactMinor: 12_000 },
     ]);
   });
 

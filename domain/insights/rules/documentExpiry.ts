@@ -29,7 +29,7 @@ export function findExpiringDocuments({ ledger, today }: RuleContext): Recommend
       subject: id,
       title: `${title} ${state === 'expired' ? 'expired' : 'expires'} on ${formatDay(expiryDate, today)}`,
       detail: `Renew it, then add the new one to ${vehicle.name}.`,
-      stakeMinor: null,
+      impactMinor: null,
       action: { type: 'open_vehicle', id: vehicleId },
     };
   });

@@ -68,7 +68,7 @@ export function findDoubleEntries({
         subject: id,
         title: `Possible double entry ${location}`,
         detail: `${formatAmount(amountMinor)} was logged ${count === 2 ? 'twice' : `${count} times`} on ${formatDay(date, today)}.`,
-        stakeMinor: amountMinor * (count - 1),
+        impactMinor: amountMinor * (count - 1),
         action: {
           type: 'open_expenses',
           filter: { start: date, end: date, ...(merchant ? { merchant } : { categoryId }) },

@@ -13,7 +13,7 @@ export function findGoalsBehind({ ledger, today, formatAmount }: RuleContext): R
       detail: isOverdue
         ? `Its date has passed, with ${formatAmount(remainingMinor)} still to save.`
         : `It needs ${formatAmount(requiredMonthlyMinor)} a month, and your pace is ${formatAmount(paceMinor)}.`,
-      stakeMinor: isOverdue ? remainingMinor : shortfallMinor,
+      impactMinor: isOverdue ? remainingMinor : shortfallMinor,
       action: { type: 'open_goal', id: goal.id },
     };
   });

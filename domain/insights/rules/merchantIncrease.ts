@@ -1,6 +1,6 @@
 import { sumExpenses } from '../../expenses/amounts';
+import { getAverageAmount } from '../../money/amount';
 import { formatInteger } from '../../text/text';
-import { getAverageAmount } from '../baseline';
 import { getPriceRise } from './priceRise';
 import type { Recommendation, RuleContext } from './rule';
 
@@ -24,7 +24,7 @@ export function findMerchantIncreases({ merchants, formatAmount }: RuleContext):
       subject: merchant.key,
       title: `Spending at ${merchant.name} is up ${formatInteger(percent)}%`,
       detail: `${formatAmount(spentMinor)} this month, against an average of ${formatAmount(averageMinor)}.`,
-      stakeMinor: increaseMinor,
+      impactMinor: increaseMinor,
       action: { type: 'open_merchant', name: merchant.name },
     };
   });

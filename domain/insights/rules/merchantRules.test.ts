@@ -9,7 +9,7 @@ describe('a merchant above its average', () => {
     const expenses = buildMonthlyExpenses([9000, 11_000, 10_000, 13_100], GROCER);
 
     expect(findRecommendations('merchant_increase', { expenses })).toMatchObject([
-      { title: 'Spending at Grocer is up 31%', stakeMinor: 3100 },
+      { title: 'Spending at Grocer is up 31%', impactMinor: 3100 },
     ]);
   });
 
@@ -26,11 +26,11 @@ describe('a merchant above its average', () => {
 });
 
 describe('a price rise', () => {
-  test('has a year of the increase at stake', () => {
+  test('has a year of the increase as its impact', () => {
     const expenses = buildMonthlyExpenses([1099, 1299], STREAMING);
 
     expect(findRecommendations('price_rise', { expenses })).toMatchObject([
-      { title: 'Streamly went up to £12.99', stakeMinor: 2400 },
+      { title: 'Streamly went up to £12.99', impactMinor: 2400 },
     ]);
   });
 
@@ -89,7 +89,7 @@ describe('a likely double entry', () => {
     const expenses = [purchase, { ...purchase, merchant: 'GROCER' }];
 
     expect(findRecommendations('double_entry', { expenses })).toMatchObject([
-      { detail: '£23.40 was logged twice on 8 Jun.', stakeMinor: 2340 },
+      { detail: '£23.40 was logged twice on 8 Jun.', impactMinor: 2340 },
     ]);
   });
 

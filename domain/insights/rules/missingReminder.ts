@@ -2,6 +2,7 @@ import { addMonthsToDay, type Day } from '../../calendar/day';
 import { formatDay } from '../../calendar/format';
 import { combineDayAndTime } from '../../calendar/instant';
 import { DEFAULT_CATEGORIES } from '../../records/defaultCategories';
+import { DEFAULT_DUE_TIME } from '../../records/tables/reminders';
 import { listPendingReminders } from '../../reminders/due';
 import {
   getCoveredMerchantKeys,
@@ -9,8 +10,6 @@ import {
   listMonthlyCharges,
 } from '../merchantHistory';
 import type { Recommendation, RuleContext } from './rule';
-
-const REMINDER_TIME = '09:00';
 
 function getNextChargeDay(latestDay: Day, today: Day): Day {
   let monthCount = 1;
@@ -38,7 +37,7 @@ export function findMissingReminders({
       subject: key,
       title: `${name} has no reminder`,
       detail: `You pay it every month. Expect about ${formatAmount(latest.amountMinor)} on ${formatDay(nextDay, today)}.`,
-      stakeMinor: latest.amountMinor,
+      impactMinor: latest.amountMinor,
       action: {
         type: 'add_reminder',
         initial: {
@@ -48,7 +47,7 @@ export function findMissingReminders({
           type: categoryId === DEFAULT_CATEGORIES.subscriptions.id ? 'subscription' : 'bill',
           repeat: 'monthly',
           expectedAmountMinor: latest.amountMinor,
-          dueAt: combineDayAndTime(nextDay, REMINDER_TIME),
+          dueAt: combineDayAndTime(nextDay, DEFAULT_DUE_TIME),
         },
       },
     };

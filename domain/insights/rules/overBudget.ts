@@ -12,7 +12,7 @@ export function findExceededBudgets({
       subject: category.id,
       title: `${category.name} is ${formatAmount(-remainingMinor)} over budget`,
       detail: `You’ve spent ${formatAmount(spentMinor)} this month, with ${formatAmount(limitMinor)} available.`,
-      stakeMinor: -remainingMinor,
+      impactMinor: -remainingMinor,
       action: {
         type: 'open_expenses',
         filter: { month, categoryId: category.id, isEverydayOnly: true },

@@ -30,7 +30,7 @@ export function findPriceRises({ merchants, formatAmount }: RuleContext): Recomm
       subject: merchant.key,
       title: `${merchant.name} went up to ${formatAmount(rise.newMinor)}`,
       detail: `It was ${formatAmount(rise.oldMinor)} a month. That’s ${formatAmount(yearlyMinor)} more a year.`,
-      stakeMinor: yearlyMinor,
+      impactMinor: yearlyMinor,
       action: { type: 'open_merchant', name: merchant.name },
     };
   });

@@ -32,8 +32,8 @@ export interface Recommendation {
   subject: string;
   title: string;
   detail: string;
-  /** The money at stake. Null for a deadline that has no amount. */
-  stakeMinor: number | null;
+  /** The amount by which it is ranked. Null for a deadline that has no amount. */
+  impactMinor: number | null;
   action: RecommendationAction;
 }
 

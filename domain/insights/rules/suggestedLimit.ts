@@ -1,6 +1,7 @@
 import { listCategoriesWithoutLimit } from '../../budgets/summary';
 import { getCategoryTotals } from '../../expenses/totals';
-import { getAverageAmount, listBaselineMonths } from '../baseline';
+import { getAverageAmount } from '../../money/amount';
+import { listBaselineMonths } from '../baseline';
 import type { Recommendation, RuleContext } from './rule';
 
 const MAX_DEVIATION_PERCENT = 20;
@@ -27,7 +28,7 @@ export function suggestLimits({ ledger, month, formatAmount }: RuleContext): Rec
       subject: category.id,
       title: `Try a ${formatAmount(limitMinor)} limit for ${category.name}`,
       detail: `It has stayed close to ${formatAmount(averageMinor)} a month for three months.`,
-      stakeMinor: deviationMinor,
+      impactMinor: deviationMinor,
       action: { type: 'add_budget', initial: { month, categoryId: category.id, limitMinor } },
     };
   });

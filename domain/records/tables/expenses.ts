@@ -16,6 +16,9 @@ export const FUEL_UNITS = ['litre', 'uk_gallon', 'us_gallon', 'kwh'] as const;
 /** `full_after_missed` is a full tank whose previous fill was not recorded. */
 export const FUEL_FILLS = ['full', 'partial', 'full_after_missed'] as const;
 
+export const MAX_FOREIGN_MINOR = 10 ** 15;
+export const MAX_FUEL_QUANTITY_MILLI = 10_000_000;
+
 export const expenses = defineTable(
   {
     /** Always positive. `getSignedAmount` applies the sign of `kind`. */
@@ -33,11 +36,11 @@ export const expenses = defineTable(
     /** Shared by the parts of one purchase that is split across categories. */
     splitId: field.makeNullable(field.id),
     /** In the decimals of `foreignCurrency`. A change of the account's currency leaves it alone. */
-    foreignAmountMinor: field.makeNullable(field.defineInteger(1, 10 ** 15)),
+    foreignAmountMinor: field.makeNullable(field.defineInteger(1, MAX_FOREIGN_MINOR)),
     foreignCurrency: field.makeNullable(field.currencyCode),
     exchangeRate: field.makeNullable(field.exchangeRate),
     /** Thousandths of `fuelUnit`. */
-    fuelQuantityMilli: field.makeNullable(field.defineInteger(1, 10_000_000)),
+    fuelQuantityMilli: field.makeNullable(field.defineInteger(1, MAX_FUEL_QUANTITY_MILLI)),
     fuelUnit: field.makeNullable(field.defineEnum(FUEL_UNITS)),
     fuelFill: field.makeNullable(field.defineEnum(FUEL_FILLS)),
     createdAt: field.instant,

@@ -13,6 +13,8 @@ export const REMINDER_TYPES = [
 ] as const;
 export const REMINDER_REPEATS = ['none', 'weekly', 'monthly', 'yearly'] as const;
 
+export const DEFAULT_DUE_TIME = '09:00';
+
 /** One occurrence of a reminder. Finishing a repeating one creates the next row of its series. */
 export const reminders = defineTable(
   {

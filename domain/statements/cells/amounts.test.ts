@@ -1,4 +1,4 @@
-import { getValue, readAmount } from './amounts';
+import { getSignedValue, readAmount } from './amounts';
 
 test.each([
   '-1250.50',
@@ -13,11 +13,11 @@ test.each([
   '-1250.4999999999998',
   'kr. -1.250,50',
 ])('%s is minus 1,250.50', (cell) => {
-  expect(getValue(readAmount(cell))).toBe(-12_505_000);
+  expect(getSignedValue(readAmount(cell))).toBe(-12_505_000);
 });
 
 test('a dash in place of decimals is not a minus sign', () => {
-  expect(getValue(readAmount('50,-'))).toBe(500_000);
+  expect(getSignedValue(readAmount('50,-'))).toBe(500_000);
 });
 
 test('three digits after one separator have two readings', () => {

@@ -92,6 +92,9 @@ export function readAmount(cell: string): AmountCell | null {
 }
 
 /** The cell's value. `mark` decides only if the cell can be read both ways. */
-export function getValue({ withPoint, withComma }: AmountCell, mark: DecimalMark = '.'): number {
+export function getSignedValue(
+  { withPoint, withComma }: AmountCell,
+  mark: DecimalMark = '.',
+): number {
   return (mark === '.' ? (withPoint ?? withComma) : (withComma ?? withPoint)) ?? 0;
 }

@@ -1,7 +1,7 @@
 import { countDaysBetween, type Day } from '../../calendar/day';
+import { forEachInSteps, type Steps } from '../../collections/steps';
 import { DATE_ORDERS, type DateOrder, type DateReadings } from '../cells/dates';
 import type { Entry } from '../readEntries';
-import { forEachInSteps, type Steps } from '../steps';
 import { getCell, StatementError } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 
@@ -59,9 +59,9 @@ export function* findDateOrder(
     );
   }
 
-  const isDayFirstByCustom =
+  const isDayFirstByConvention =
     !validOrders.includes('YMD') && entries.every((entry) => DOTTED_DATE.test(getDateCell(entry)));
-  const examples = (isDayFirstByCustom ? [] : entries)
+  const examples = (isDayFirstByConvention ? [] : entries)
     .filter(({ dates }) => validOrders.some((order) => dates[order] !== dates[value]))
     .slice(0, EXAMPLE_COUNT)
     .map((entry) => ({ entry, cell: getDateCell(entry) }));

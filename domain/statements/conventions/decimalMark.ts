@@ -1,6 +1,6 @@
+import { forEachInSteps, type Steps } from '../../collections/steps';
 import type { DecimalMark } from '../cells/amounts';
 import { type Entry, MONEY_ROLES } from '../readEntries';
-import { forEachInSteps, type Steps } from '../steps';
 import type { Table } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 

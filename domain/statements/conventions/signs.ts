@@ -1,8 +1,8 @@
+import { forEachInSteps, type Steps } from '../../collections/steps';
 import { type Direction, INCOME_WORDS, PURCHASE_WORDS, REFUND_WORDS } from '../cells/keywords';
 import { matchWithin, toWords } from '../cells/words';
 import type { Movement } from '../movements';
 import { SPENDING_SIGNS, type SpendingSign } from '../statement';
-import { forEachInSteps, type Steps } from '../steps';
 import type { Table } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 

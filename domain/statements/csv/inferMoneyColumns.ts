@@ -1,4 +1,4 @@
-import { getValue, readAmount } from '../cells/amounts';
+import { getSignedValue, readAmount } from '../cells/amounts';
 import type { ColumnIndexes } from '../table';
 import type { ColumnProfile } from './profileColumns';
 
@@ -9,7 +9,7 @@ interface NumberColumn {
 }
 
 function toNumberColumn({ index, cells }: ColumnProfile): NumberColumn {
-  return { index, values: cells.map(readAmount).map((cell) => (cell ? getValue(cell) : 0)) };
+  return { index, values: cells.map(readAmount).map((cell) => (cell ? getSignedValue(cell) : 0)) };
 }
 
 function sumMagnitudes({ values }: NumberColumn): number {

@@ -1,7 +1,7 @@
+import type { Steps } from '../../collections/steps';
 import { findCurrencies, readAmount } from '../cells/amounts';
 import { hasReading, isDateCell, readDate } from '../cells/dates';
 import { readDirection, readStatus } from '../cells/keywords';
-import type { Steps } from '../steps';
 import { type ColumnRole, getCell, type TableRecord } from '../table';
 import {
   findNamedRole,

@@ -1,6 +1,6 @@
+import { forEachInSteps, type Steps } from '../../collections/steps';
 import { readAmount } from '../cells/amounts';
 import { isDateCell } from '../cells/dates';
-import { forEachInSteps, type Steps } from '../steps';
 import { findRole, StatementError, type Table, type TableRecord } from '../table';
 import { assignRoles } from './assignRoles';
 import { findExportRoles } from './exportLayout';

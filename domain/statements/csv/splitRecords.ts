@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 
 import { groupBy } from '../../collections/maps';
+import type { Steps } from '../../collections/steps';
 import { readAmount } from '../cells/amounts';
 import { hasReading, readDate } from '../cells/dates';
 import { cleanCell } from '../cells/words';
 import { assertColumnCount, assertRowCount } from '../limits';
-import type { Steps } from '../steps';
 import { StatementError, type TableRecord } from '../table';
 
 const DELIMITERS = ['\t', '; ', ';', '|', ', ', ','];

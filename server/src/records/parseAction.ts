@@ -65,7 +65,7 @@ export function parseAction(parser: RowParser, input: unknown, now: Instant): Pa
 }
 
 /** Makes each undated write newer than its stored row, and than the action's earlier write to it. */
-export function dateWrites(records: RecordReader, action: ParsedAction): Action {
+export function stampUndatedWrites(records: RecordReader, action: ParsedAction): Action {
   if (!action.some((write) => write.isUndated)) return action;
   const latestByRow = new Map<string, Instant>();
   return action.map((write) => {

@@ -5,7 +5,7 @@ import { type RecordSet, scaleAction } from '@waypurse/domain/writes/write';
 
 import { createFieldError } from '../http/ApiError';
 import type { RecordTransaction, SyncedRow } from '../store/store';
-import { dateWrites, parseAction, type ParsedAction } from './parseAction';
+import { stampUndatedWrites, parseAction, type ParsedAction } from './parseAction';
 import type { Batch } from './parseBatch';
 import { RecordWriter } from './RecordWriter';
 import { createRequestParser } from './createRequestParser';
@@ -51,7 +51,7 @@ function applyParsedAction(
   records: RecordSet,
   action: ParsedAction,
 ): SyncedRow[] {
-  applyAction(records, dateWrites(records, action));
+  applyAction(records, stampUndatedWrites(records, action));
   return action.flatMap(({ table, row }) => {
     const stored = records.getRow(table, row.id);
     return stored ? writer.attachStamp(table, stored) : [];

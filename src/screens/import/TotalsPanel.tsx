@@ -1,6 +1,6 @@
 import { formatDayRange } from '@waypurse/domain/calendar/format';
 import { formatMoney } from '@waypurse/domain/money/format';
-import type { Totals } from '@waypurse/domain/statements/totals';
+import type { StatementTotals } from '@waypurse/domain/statements/totals';
 import { formatCount } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
@@ -14,7 +14,7 @@ export function TotalsPanel({
   totals,
   children,
 }: {
-  totals: Totals;
+  totals: StatementTotals;
   children?: ReactNode;
 }): ReactNode {
   const user = useUser();

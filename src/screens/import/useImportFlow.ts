@@ -1,17 +1,17 @@
+import type { Steps } from '@waypurse/domain/collections/steps';
 import { buildImportChanges } from '@waypurse/domain/imports/changes';
 import {
-  type Choices,
-  type Draft,
+  type ImportChoices,
+  type ImportDraft,
   prepareDraft,
   type StatementFile,
 } from '@waypurse/domain/imports/draft';
 import type { ImportPlan } from '@waypurse/domain/imports/plan';
-import { type Edits, NO_EDITS, sumIncludedRows } from '@waypurse/domain/imports/review';
+import { type ReviewEdits, NO_EDITS, sumIncludedRows } from '@waypurse/domain/imports/review';
 import { assertByteCount } from '@waypurse/domain/statements/limits';
 import { readTable } from '@waypurse/domain/statements/readTable';
-import type { Steps } from '@waypurse/domain/statements/steps';
 import { StatementError } from '@waypurse/domain/statements/table';
-import type { Totals } from '@waypurse/domain/statements/totals';
+import type { StatementTotals } from '@waypurse/domain/statements/totals';
 import { useRef, useState } from 'react';
 
 import { describeFailure } from '@/components/feedback/failure';
@@ -25,9 +25,9 @@ const EXPORT_ACCOUNT_NAME = 'Waypurse export';
 
 type Stage =
   | { name: 'start' }
-  | { name: 'account'; file: StatementFile; choices?: Choices }
-  | { name: 'draft'; draft: Draft }
-  | { name: 'done'; importId: string; totals: Totals };
+  | { name: 'account'; file: StatementFile; choices?: ImportChoices }
+  | { name: 'draft'; draft: ImportDraft }
+  | { name: 'done'; importId: string; totals: StatementTotals };
 
 export interface Activity {
   label: string;
@@ -40,12 +40,12 @@ export interface ImportFlow {
   activity: Activity | null;
   /** Why the last action failed. The stage is then unchanged. */
   failure: string | null;
-  edits: Edits;
-  setEdits(update: (edits: Edits) => Edits): void;
+  edits: ReviewEdits;
+  setEdits(update: (edits: ReviewEdits) => ReviewEdits): void;
   pickFile(): void;
-  applyChoices(file: StatementFile, choices: Choices): void;
-  changeAccount(draft: Draft): void;
-  saveDraft(draft: Draft, plan: ImportPlan): void;
+  applyChoices(file: StatementFile, choices: ImportChoices): void;
+  changeAccount(draft: ImportDraft): void;
+  saveDraft(draft: ImportDraft, plan: ImportPlan): void;
   restartFlow(): void;
 }
 
@@ -88,7 +88,7 @@ export function useImportFlow(): ImportFlow {
     isRunningRef.current = false;
   }
 
-  async function showDraft(file: StatementFile, choices: Choices): Promise<void> {
+  async function showDraft(file: StatementFile, choices: ImportChoices): Promise<void> {
     setActivity({ label: 'Checking the rows' });
     setStage({
       name: 'draft',
@@ -106,7 +106,7 @@ export function useImportFlow(): ImportFlow {
     else setStage({ name: 'account', file });
   }
 
-  async function commitDraft(draft: Draft, plan: ImportPlan): Promise<void> {
+  async function commitDraft(draft: ImportDraft, plan: ImportPlan): Promise<void> {
     const showProgress = (progress: number): void => setActivity({ label: 'Importing', progress });
     showProgress(0);
     const importId = cryptography.createId();

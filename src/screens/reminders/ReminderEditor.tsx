@@ -1,5 +1,6 @@
 import { addDays } from '@waypurse/domain/calendar/day';
 import { combineDayAndTime } from '@waypurse/domain/calendar/instant';
+import { DEFAULT_DUE_TIME } from '@waypurse/domain/records/tables/reminders';
 import { buildReminderSave } from '@waypurse/domain/reminders/editing';
 import type { ReactNode } from 'react';
 
@@ -19,8 +20,7 @@ import { useRequestNotifications } from '@/screens/notifications/useRequestNotif
 import { useDeleteReminder } from './actions/useDeleteReminder';
 import {
   assertDependentFields,
-  canPayItself,
-  DEFAULT_TIME,
+  supportsAutoPay,
   getDerivedValues,
   getScheduleValues,
   isService,
@@ -39,7 +39,9 @@ export function ReminderEditor({ initial, onSaved }: EditorProps<'reminders'>): 
   const isIncome = (stored ?? initial)?.isIncome ?? false;
   // A service may be due by mileage alone, so it gets no date that the user did not choose.
   const defaultDueAt =
-    initial?.type === 'vehicle_service' ? null : combineDayAndTime(addDays(today, 1), DEFAULT_TIME);
+    initial?.type === 'vehicle_service'
+      ? null
+      : combineDayAndTime(addDays(today, 1), DEFAULT_DUE_TIME);
 
   function handleSaved(id: string): void {
     if (!isIncome) requestNotifications();
@@ -92,7 +94,7 @@ export function ReminderEditor({ initial, onSaved }: EditorProps<'reminders'>): 
       )}
       <AmountField name="expectedAmountMinor" label="Amount" isOptional={!autoPay} />
       {dueDay !== null && <RepeatFields />}
-      {!isIncome && canPayItself(values) && (
+      {!isIncome && supportsAutoPay(values) && (
         <SwitchField name="autoPay" label="Pays itself" hint="Logs the expense when it’s due" />
       )}
       {!isIncome && <MoreDetails />}

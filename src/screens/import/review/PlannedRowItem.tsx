@@ -1,7 +1,7 @@
 import type { Day } from '@waypurse/domain/calendar/day';
 import { formatDay } from '@waypurse/domain/calendar/format';
-import type { Doubt, PlannedRow, RowKind } from '@waypurse/domain/imports/plan';
-import { type Edits, setIncluded } from '@waypurse/domain/imports/review';
+import type { ReviewFlag, PlannedRow, RowKind } from '@waypurse/domain/imports/plan';
+import { type ReviewEdits, setIncluded } from '@waypurse/domain/imports/review';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -18,15 +18,15 @@ import { size, spacing } from '@/themes/tokens';
 
 import { RowSheet } from '../sheets/RowSheet';
 
-const DOUBT_LABELS = {
+const REVIEW_FLAG_LABELS = {
   transfer: 'Looks like a transfer between your accounts',
   repayment: 'Looks like a card repayment',
   openingBalance: 'Looks like an opening balance',
 };
 
-function describeDoubt(doubt: Doubt, rowDate: Day): string {
-  if (typeof doubt === 'string') return DOUBT_LABELS[doubt];
-  return `May repeat ${doubt.name ?? 'your entry'} of ${formatDay(doubt.date, rowDate)}`;
+function describeReviewFlag(reviewFlag: ReviewFlag, rowDate: Day): string {
+  if (typeof reviewFlag === 'string') return REVIEW_FLAG_LABELS[reviewFlag];
+  return `May repeat ${reviewFlag.name ?? 'your entry'} of ${formatDay(reviewFlag.date, rowDate)}`;
 }
 
 interface PlannedRowItemProps {
@@ -36,7 +36,7 @@ interface PlannedRowItemProps {
   categoryId: string;
   /** Set if the import will create the category. */
   newCategoryName: string | undefined;
-  onEdit(update: (edits: Edits) => Edits): void;
+  onEdit(update: (edits: ReviewEdits) => ReviewEdits): void;
 }
 
 export function PlannedRowItem({
@@ -77,12 +77,12 @@ export function PlannedRowItem({
           trailing={<Money amountMinor={row.amountMinor} isInflow={kind !== 'expense'} />}
           onPress={() => openSheet(RowSheet, { row, initial: { kind, categoryId }, onEdit })}
         >
-          {row.doubt !== null && (
+          {row.reviewFlag !== null && (
             <Text variant="caption" color="warning">
-              {describeDoubt(row.doubt, row.date)}
+              {describeReviewFlag(row.reviewFlag, row.date)}
             </Text>
           )}
-          {row.doubt === null && !isIncluded && (
+          {row.reviewFlag === null && !isIncluded && (
             <Text variant="caption">You unticked this row</Text>
           )}
         </ListRow>

@@ -1,4 +1,4 @@
-import type { Choices, Draft } from '@waypurse/domain/imports/draft';
+import type { ImportChoices, ImportDraft } from '@waypurse/domain/imports/draft';
 import type { ImportPlan } from '@waypurse/domain/imports/plan';
 import { isProblem } from '@waypurse/domain/imports/review';
 import { formatCount } from '@waypurse/domain/text/text';
@@ -18,19 +18,24 @@ import type { ImportFlow } from '../useImportFlow';
 
 interface ReviewNoticesProps {
   flow: ImportFlow;
-  draft: Draft;
+  draft: ImportDraft;
   plan: ImportPlan;
-  onShowLeftOut(): void;
+  onShowExcluded(): void;
 }
 
 /** How the file was read, and whatever keeps some of its rows out. */
-export function ReviewNotices({ flow, draft, plan, onShowLeftOut }: ReviewNoticesProps): ReactNode {
+export function ReviewNotices({
+  flow,
+  draft,
+  plan,
+  onShowExcluded,
+}: ReviewNoticesProps): ReactNode {
   const { file, choices, statement } = draft;
   const { rates } = choices;
   const { dateOrder } = statement.conventions;
   const problemCount = plan.omitted.filter(isProblem).length;
   const duplicateCount = plan.omitted.filter(({ reason }) => reason === 'duplicate').length;
-  const onChange = (change: Partial<Choices>): void =>
+  const onChange = (change: Partial<ImportChoices>): void =>
     flow.applyChoices(file, { ...choices, ...change });
 
   return (
@@ -69,7 +74,7 @@ export function ReviewNotices({ flow, draft, plan, onShowLeftOut }: ReviewNotice
         <Banner
           tone="warning"
           message={`${formatCount(problemCount, 'row')} can’t be read or saved, so the totals may differ from your bank’s.`}
-          action={{ label: 'See why', onPress: onShowLeftOut }}
+          action={{ label: 'See why', onPress: onShowExcluded }}
         />
       )}
       {duplicateCount > 0 && (

@@ -1,6 +1,7 @@
-import type { Draft } from '@waypurse/domain/imports/draft';
+import type { ImportDraft } from '@waypurse/domain/imports/draft';
 import type { ImportPlan } from '@waypurse/domain/imports/plan';
 import {
+  countExcludedRecords,
   getCategoryId,
   getKind,
   isIncluded,
@@ -10,6 +11,7 @@ import {
   setIncluded,
   sumIncludedRows,
 } from '@waypurse/domain/imports/review';
+import { countRows } from '@waypurse/domain/statements/totals';
 import { formatCount, formatInteger } from '@waypurse/domain/text/text';
 import { type ReactNode, useState } from 'react';
 
@@ -32,18 +34,18 @@ import { ReviewNotices } from './ReviewNotices';
 const PAGE_SIZE = 100;
 const FILTER_OPTIONS: Option<ReviewFilter>[] = [
   { value: 'all', label: 'New' },
-  { value: 'doubtful', label: 'To check' },
-  { value: 'leftOut', label: 'Left out' },
+  { value: 'flagged', label: 'To check' },
+  { value: 'excluded', label: 'Left out' },
 ];
 const EMPTY_MESSAGES: Record<ReviewFilter, string> = {
   all: 'This file has no rows to add.',
-  doubtful: 'No row looks like a transfer or like one that you have.',
-  leftOut: 'Nothing is left out.',
+  flagged: 'No row looks like a transfer or like one that you have.',
+  excluded: 'Nothing is left out.',
 };
 
 interface ReviewStepProps {
   flow: ImportFlow;
-  draft: Draft;
+  draft: ImportDraft;
   plan: ImportPlan;
 }
 
@@ -54,14 +56,13 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
   const [itemCount, setItemCount] = useState(PAGE_SIZE);
   const items = listReviewItems(plan, edits, filter);
   const totals = sumIncludedRows(plan, edits);
-  const includedCount = totals.outCount + totals.inCount;
-  const leftOutCount = plan.rows.length - includedCount + plan.omitted.length;
-  const hasTicks = items.some((item) => 'id' in item && isIncluded(item, edits));
-  const showLeftOut = (): void => setFilter('leftOut');
+  const excludedCount = countExcludedRecords(plan, totals);
+  const hasIncludedRow = items.some((item) => 'id' in item && isIncluded(item, edits));
+  const showExcluded = (): void => setFilter('excluded');
 
   function toggleAll(): void {
     const rows = items.filter((item) => 'id' in item);
-    setEdits((current) => setIncluded(current, rows, !hasTicks));
+    setEdits((current) => setIncluded(current, rows, !hasIncludedRow));
   }
 
   function renderItem(item: ReviewItem): ReactNode {
@@ -88,9 +89,9 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
           <TotalsPanel totals={totals}>
             <StatTile
               label="Left out"
-              value={formatInteger(leftOutCount)}
-              caption={leftOutCount > 0 ? 'See why' : 'No rows'}
-              onPress={showLeftOut}
+              value={formatInteger(excludedCount)}
+              caption={excludedCount > 0 ? 'See why' : 'No rows'}
+              onPress={showExcluded}
             />
           </TotalsPanel>
         }
@@ -112,7 +113,7 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
           )
         }
       >
-        <ReviewNotices flow={flow} draft={draft} plan={plan} onShowLeftOut={showLeftOut} />
+        <ReviewNotices flow={flow} draft={draft} plan={plan} onShowExcluded={showExcluded} />
         <SegmentedControl
           label="Rows to show"
           options={FILTER_OPTIONS}
@@ -124,11 +125,11 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
             variant="label"
             title={formatCount(items.length, 'row')}
             action={
-              filter !== 'leftOut' && (
+              filter !== 'excluded' && (
                 <Button
                   variant="text"
                   isCompact
-                  label={hasTicks ? 'Untick all' : 'Tick all'}
+                  label={hasIncludedRow ? 'Untick all' : 'Tick all'}
                   onPress={toggleAll}
                 />
               )
@@ -137,7 +138,7 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
         )}
       </PanelList>
       <ImportBar
-        rowCount={includedCount}
+        rowCount={countRows(totals)}
         failure={flow.failure}
         onImport={() => flow.saveDraft(draft, plan)}
       />

@@ -1,4 +1,4 @@
-import type { Choices, Draft } from '@waypurse/domain/imports/draft';
+import type { ImportChoices, ImportDraft } from '@waypurse/domain/imports/draft';
 import type { ReactNode } from 'react';
 
 import { listCurrencyOptions } from '@/components/fields/CurrencyField';
@@ -20,8 +20,8 @@ const CONVENTION_ROWS = [
 ] as const;
 
 interface FileSettingsSheetProps {
-  draft: Draft;
-  onChange(choices: Partial<Choices>): void;
+  draft: ImportDraft;
+  onChange(choices: Partial<ImportChoices>): void;
   onChangeAccount(): void;
 }
 
@@ -35,7 +35,7 @@ export function FileSettingsSheet({
   const { statement, choices, currency, plan } = draft;
   const { rates } = choices;
 
-  function applyChange(change: Partial<Choices>): void {
+  function applyChange(change: Partial<ImportChoices>): void {
     close();
     onChange(change);
   }

@@ -1,5 +1,5 @@
 import type { PlannedRow } from '@waypurse/domain/imports/plan';
-import { type Edits, setCategoryId, setInflowKind } from '@waypurse/domain/imports/review';
+import { type ReviewEdits, setCategoryId, setInflowKind } from '@waypurse/domain/imports/review';
 import type { ReactNode } from 'react';
 
 import { CategoryField } from '@/components/fields/CategoryField';
@@ -19,7 +19,7 @@ interface RowSheetProps {
   row: PlannedRow;
   /** The row's values with the user's edits so far. */
   initial: Pick<PlannedRow, 'kind' | 'categoryId'>;
-  onEdit(update: (edits: Edits) => Edits): void;
+  onEdit(update: (edits: ReviewEdits) => ReviewEdits): void;
 }
 
 export function RowSheet({ row, initial, onEdit }: RowSheetProps): ReactNode {

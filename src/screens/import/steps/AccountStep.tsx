@@ -1,4 +1,4 @@
-import type { Choices, StatementFile } from '@waypurse/domain/imports/draft';
+import type { ImportChoices, StatementFile } from '@waypurse/domain/imports/draft';
 import { listImports, suggestAccountName } from '@waypurse/domain/imports/savedLayout';
 import * as field from '@waypurse/domain/records/fields';
 import type { ReactNode } from 'react';
@@ -21,7 +21,7 @@ interface AccountStepProps {
   flow: ImportFlow;
   file: StatementFile;
   /** Set when the user has come back from the review. */
-  choices?: Choices;
+  choices?: ImportChoices;
 }
 
 export function AccountStep({ flow, file, choices }: AccountStepProps): ReactNode {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Totals } from '@waypurse/domain/statements/totals';
+import { countRows, type StatementTotals } from '@waypurse/domain/statements/totals';
 import { formatCount } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
@@ -14,7 +14,7 @@ import { useUndoImport } from '../useUndoImport';
 interface DoneStepProps {
   flow: ImportFlow;
   importId: string;
-  totals: Totals;
+  totals: StatementTotals;
 }
 
 export function DoneStep({ flow, importId, totals }: DoneStepProps): ReactNode {
@@ -35,7 +35,7 @@ export function DoneStep({ flow, importId, totals }: DoneStepProps): ReactNode {
       <EmptyState
         icon="check-bold"
         tone="positive"
-        title={`${formatCount(totals.outCount + totals.inCount, 'row')} imported`}
+        title={`${formatCount(countRows(totals), 'row')} imported`}
         message="Your budgets, trends and insights now include them."
         action={{ label: 'See expenses', onPress: showExpenses }}
         secondaryAction={{ label: 'Import another file', onPress: flow.restartFlow }}

@@ -1,4 +1,4 @@
-import type { Choices, Draft } from '@waypurse/domain/imports/draft';
+import type { ImportChoices, ImportDraft } from '@waypurse/domain/imports/draft';
 import { findMissingRole } from '@waypurse/domain/statements/readStatement';
 import type { ReactNode } from 'react';
 
@@ -16,13 +16,13 @@ import { ConventionAnswers } from './ConventionAnswers';
 import { StepScreen } from './StepScreen';
 
 /** Asks the first thing that keeps `draft` from having a plan. */
-export function QuestionStep({ flow, draft }: { flow: ImportFlow; draft: Draft }): ReactNode {
+export function QuestionStep({ flow, draft }: { flow: ImportFlow; draft: ImportDraft }): ReactNode {
   const { file, choices, statement } = draft;
   const screen = { flow, fileName: file.name };
   const missingRole = findMissingRole(statement.columns);
   const [question] = statement.questions;
 
-  function applyAnswer(answer: Partial<Choices>): void {
+  function applyAnswer(answer: Partial<ImportChoices>): void {
     flow.applyChoices(file, { ...choices, ...answer });
   }
 

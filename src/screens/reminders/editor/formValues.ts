@@ -1,10 +1,9 @@
 import { type Day, getLocalDay } from '@waypurse/domain/calendar/day';
 import { combineDayAndTime, getLocalTime, type Instant } from '@waypurse/domain/calendar/instant';
+import { DEFAULT_DUE_TIME } from '@waypurse/domain/records/tables/reminders';
 import { type FieldErrors, RecordError } from '@waypurse/domain/records/validation';
 
 import type { RowDraft } from '@/components/forms/rowDraft';
-
-export const DEFAULT_TIME = '09:00';
 
 export interface ScheduleValues {
   dueDay: Day | null;
@@ -19,7 +18,7 @@ export function getScheduleValues(row: RowDraft<'reminders'>): ScheduleValues {
   const endingByDate = repeatUntil === null ? 'never' : 'date';
   return {
     dueDay: dueAt && getLocalDay(dueAt),
-    dueTime: dueAt ? getLocalTime(dueAt) : DEFAULT_TIME,
+    dueTime: dueAt ? getLocalTime(dueAt) : DEFAULT_DUE_TIME,
     ending: repeatCount === null ? endingByDate : 'count',
   };
 }
@@ -28,7 +27,7 @@ export function isService(values: ReminderFormValues): boolean {
   return values.type === 'vehicle_service';
 }
 
-export function canPayItself({ type }: ReminderFormValues): boolean {
+export function supportsAutoPay({ type }: ReminderFormValues): boolean {
   return type === 'bill' || type === 'subscription' || type === 'renewal';
 }
 
@@ -52,7 +51,7 @@ export function getDerivedValues(values: ReminderFormValues): Partial<RowDraft<'
     repeatCount: ending === 'count' ? values.repeatCount : null,
     repeatUntil: ending === 'date' ? values.repeatUntil : null,
     repeatDistance: isService(values) ? values.repeatDistance : null,
-    autoPay: values.isIncome || (canPayItself(values) && values.autoPay),
+    autoPay: values.isIncome || (supportsAutoPay(values) && values.autoPay),
   };
 }
 

@@ -1,4 +1,4 @@
-import { tidyMerchant } from './tidyMerchant';
+import { extractMerchantName } from './extractMerchantName';
 
 test.each([
   ['CARD PAYMENT TO CORNER BAKERY 0412 LEEDS', 'Corner Bakery'],
@@ -16,5 +16,5 @@ test.each([
   ['DIRECT DEBIT', 'Direct Debit'],
   ['', ''],
 ])('"%s" becomes "%s"', (bankText, expected) => {
-  expect(tidyMerchant(bankText)).toBe(expected);
+  expect(extractMerchantName(bankText)).toBe(expected);
 });

@@ -37,7 +37,7 @@ function removePrefixes(text: string): string {
 }
 
 /** `CARD PAYMENT TO RIVER CAFE 0981 YORK` → `River Cafe`. A name in mixed case keeps its case. */
-export function tidyMerchant(bankText: string): string {
+export function extractMerchantName(bankText: string): string {
   const text = removePrefixes(bankText.slice(0, MAX_TEXT_LENGTH));
   const suffixIndex = text.search(SUFFIX_START);
   const name =

@@ -22,10 +22,3 @@ export function* mapInSteps<Item, Result>(
   yield* forEachInSteps(items, (item, index) => results.push(convert(item, index)));
   return results;
 }
-
-/** Runs every step without a pause. */
-export function runSteps<Result>(steps: Steps<Result>): Result {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}
