@@ -12,24 +12,35 @@ import {
   type ShardedTable,
 } from './ledger';
 
+// By then, searching every shard for each id has cost about as much as building an index does.
+const LOOKUPS_BEFORE_INDEXING = 1000;
+
 /** A copy-on-write view of one sharded table. */
 class TableDraft<Value> {
   shards: ShardedTable<Value>;
   readonly copiedShards = new Map<string, Map<string, Value>>();
+  private valuesById: Map<string, Value> | null = null;
+  private lookupCount = 0;
 
   constructor(shards: ShardedTable<Value>) {
     this.shards = shards;
   }
 
-  getWritableShard(shardKey: string): Map<string, Value> {
-    return getOrInsert(this.copiedShards, shardKey, () => {
-      const copy = new Map(this.shards.get(shardKey));
-      this.shards = new Map<string, Shard<Value>>(this.shards).set(shardKey, copy);
-      return copy;
-    });
+  setValue(shardKey: string, id: string, value: Value): void {
+    this.getWritableShard(shardKey).set(id, value);
+    this.valuesById?.set(id, value);
+  }
+
+  deleteValue(shardKey: string, id: string): void {
+    this.getWritableShard(shardKey).delete(id);
+    this.valuesById?.delete(id);
   }
 
   findValue(id: string): Value | undefined {
+    if (++this.lookupCount > LOOKUPS_BEFORE_INDEXING) {
+      this.valuesById ??= this.buildIndex();
+      return this.valuesById.get(id);
+    }
     for (const shard of this.shards.values()) {
       const value = shard.get(id);
       if (value) return value;
@@ -45,6 +56,25 @@ class TableDraft<Value> {
     }
     return this.shards;
   }
+
+  private getWritableShard(shardKey: string): Map<string, Value> {
+    return getOrInsert(this.copiedShards, shardKey, () => {
+      const copy = new Map(this.shards.get(shardKey));
+      this.shards = new Map<string, Shard<Value>>(this.shards).set(shardKey, copy);
+      return copy;
+    });
+  }
+
+  private buildIndex(): Map<string, Value> {
+    const valuesById = new Map<string, Value>();
+    for (const shard of this.shards.values())
+      shard.forEach((value, id) => valuesById.set(id, value));
+    return valuesById;
+  }
+}
+
+function getStoredShardKey(table: TableName, row: StoredRow): string {
+  return isTombstone(row) ? getTombstoneShardKey(row.id) : getShardKey(table, row);
 }
 
 /** Derives a new ledger from an old one, sharing every shard that it does not write to. */
@@ -76,8 +106,9 @@ export class LedgerDraft implements RecordSet {
 
   putRow(table: TableName, row: StoredRow): void {
     const previous = this.getRow(table, row.id);
-    if (previous) this.getShardFor(table, previous).delete(row.id);
-    this.getShardFor(table, row).set(row.id, row);
+    if (previous)
+      this.getDraftFor(table, previous).deleteValue(getStoredShardKey(table, previous), row.id);
+    this.getDraftFor(table, row).setValue(getStoredShardKey(table, row), row.id, row);
   }
 
   toLedger(): Ledger {
@@ -88,9 +119,7 @@ export class LedgerDraft implements RecordSet {
     };
   }
 
-  private getShardFor(table: TableName, row: StoredRow): Map<string, StoredRow> {
-    return isTombstone(row)
-      ? this.tombstones[table].getWritableShard(getTombstoneShardKey(row.id))
-      : this.tables[table].getWritableShard(getShardKey(table, row));
+  private getDraftFor(table: TableName, row: StoredRow): TableDraft<StoredRow> {
+    return isTombstone(row) ? this.tombstones[table] : this.tables[table];
   }
 }

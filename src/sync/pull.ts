@@ -18,53 +18,58 @@ export interface PullState {
   cursors: Cursors;
 }
 
-type TablePage = PackedPage & { table: TableName };
+interface TablePull {
+  table: TableName;
+  since: Instant | null;
+  /** The `minorDigits` of each page. */
+  pageDigits: number[];
+}
 
-async function fetchTable(
+async function applyPage(draft: LedgerDraft, table: TableName, page: PackedPage): Promise<void> {
+  const rows = [...unpackRows(table, page.packedRows), ...page.tombstones];
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_STEP)) {
+    if (chunk.length === ROWS_PER_STEP) await yieldIfBusy();
+    for (const row of chunk) draft.putRow(table, row);
+  }
+}
+
+/** Applies each page to `draft` while the server reads the next. */
+async function pullTable(
   api: SyncApi,
+  draft: LedgerDraft,
   table: TableName,
   since: Instant | null,
-): Promise<TablePage[]> {
-  const pages: TablePage[] = [];
-  let cursor: string | null = null;
-  do {
-    const page = await api.fetchPage(table, since, cursor);
-    pages.push({ ...page, table });
-    cursor = page.cursor;
-  } while (cursor !== null);
-  return pages;
-}
-
-async function fetchChangedPages(api: SyncApi, cursors: Cursors): Promise<TablePage[]> {
-  const stamps = await api.fetchChanges();
-  const changed = TABLE_NAMES.filter((table) => (stamps[table] ?? '') > (cursors[table] ?? ''));
-  const pages = changed.map((table) => fetchTable(api, table, cursors[table] ?? null));
-  return (await Promise.all(pages)).flat();
-}
-
-async function applyPages(state: PullState, pages: readonly TablePage[]): Promise<PullState> {
-  const draft = new LedgerDraft(state.confirmed);
-  const cursors = { ...state.cursors };
-  for (const { table, packedRows, tombstones, since } of pages) {
-    const rows = [...unpackRows(table, packedRows), ...tombstones];
-    for (const chunk of splitIntoChunks(rows, ROWS_PER_STEP)) {
-      for (const row of chunk) draft.putRow(table, row);
-      if (chunk.length === ROWS_PER_STEP) await yieldIfBusy();
-    }
-    cursors[table] = since;
+): Promise<TablePull> {
+  let page = await api.fetchPage(table, since, null);
+  const pageDigits = [page.minorDigits];
+  while (page.cursor !== null) {
+    [page] = await Promise.all([
+      api.fetchPage(table, since, page.cursor),
+      applyPage(draft, table, page),
+    ]);
+    pageDigits.push(page.minorDigits);
   }
-  return { confirmed: draft.toLedger(), cursors };
+  await applyPage(draft, table, page);
+  return { table, since: page.since, pageDigits };
 }
 
 /** Returns `state` with the server's changes applied, or `state` itself if there are none. */
 export async function pullChanges(api: SyncApi, state: PullState): Promise<PullState> {
-  const pages = await fetchChangedPages(api, state.cursors);
-  if (pages.length === 0) return state;
-  const pulled = await applyPages(state, pages);
+  const cursors = { ...state.cursors };
+  const stamps = await api.fetchChanges();
+  const changed = TABLE_NAMES.filter((table) => (stamps[table] ?? '') > (cursors[table] ?? ''));
+  if (changed.length === 0) return state;
+
+  const draft = new LedgerDraft(state.confirmed);
+  const tablePulls = await Promise.all(
+    changed.map((table) => pullTable(api, draft, table, cursors[table] ?? null)),
+  );
+  for (const { table, since } of tablePulls) cursors[table] = since;
+  const pulled = { confirmed: draft.toLedger(), cursors };
 
   // A currency change may have committed during this pull, leaving amounts of two scales. It
   // restamps the user's row and every row that it scales, so a further pull replaces them all.
-  const digitsSeen = new Set(pages.map((page) => page.minorDigits));
+  const digitsSeen = new Set(tablePulls.flatMap(({ pageDigits }) => pageDigits));
   if (state.cursors.users) digitsSeen.add(getUser(state.confirmed).minorDigits);
   return digitsSeen.size > 1 ? pullChanges(api, pulled) : pulled;
 }

@@ -1,4 +1,5 @@
 import type { ActionResult, ErrorDetail } from '@waypurse/domain/api/contract';
+import { memoizeByIdentity } from '@waypurse/domain/collections/maps';
 import { MAX_BATCH_BYTES, MAX_BATCH_WRITES } from '@waypurse/domain/writes/write';
 
 import type { SyncApi } from '@/api/backend';
@@ -15,6 +16,9 @@ export interface PushOutcome {
   rejection: ErrorDetail | null;
 }
 
+// Offline, each commit tries the whole queue again.
+const getJsonLength = memoizeByIdentity((entry: QueueEntry) => JSON.stringify(entry.writes).length);
+
 /** The longest prefix of `entries` that fits one request and states its amounts alike. */
 function selectBatch(entries: readonly QueueEntry[]): QueueEntry[] {
   const batch: QueueEntry[] = [];
@@ -22,7 +26,7 @@ function selectBatch(entries: readonly QueueEntry[]): QueueEntry[] {
   let length = 0;
   for (const entry of entries) {
     writeCount += entry.writes.length;
-    length += JSON.stringify(entry.writes).length;
+    length += getJsonLength(entry);
     const fits = writeCount <= MAX_BATCH_WRITES && length <= MAX_BATCH_LENGTH;
     if (batch[0] && !(fits && entry.minorDigits === batch[0].minorDigits)) break;
     batch.push(entry);

@@ -12,8 +12,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+const UTC_SUFFIX = '+00';
+
+/** Rearranges a UTC value, `2026-05-01 09:30:00.25+00`, because a `Date` for each is slow. */
 export function parseTimestamp(text: string): Instant {
-  return toInstant(Date.parse(text));
+  if (!text.endsWith(UTC_SUFFIX)) return toInstant(Date.parse(text));
+  const milliseconds = text.slice(20, -UTC_SUFFIX.length).padEnd(3, '0');
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z` as Instant;
 }
 
 export const instant = customType<{ data: Instant; driverData: string }>({
