@@ -14,6 +14,7 @@ import type { Account } from '@/sync/account';
 import { SIGNED_IN_LINKING } from '../navigation/linking';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { SignedInNavigator } from '../navigation/navigators';
+import { ModulePreloader } from './ModulePreloader';
 import { SheetHistoryGate } from './SheetHistoryGate';
 import { UnlockedServices } from './UnlockedServices';
 
@@ -37,6 +38,7 @@ export function SignedInApp({ account, isPasswordVerified }: SignedInAppProps): 
             </NavigationRoot>
             <NotificationRunner />
             <AutoPayRunner />
+            <ModulePreloader />
           </LedgerProvider>
           <UploadRunner />
         </AccountProvider>

@@ -6,7 +6,7 @@ import type { Expense } from '../records/schema';
 import { normalizeText } from '../text/text';
 import { listExpensesByMonth } from './queries';
 
-const EXPENSES_PER_STEP = 3000;
+const EXPENSES_PER_STEP = 1500;
 
 /** The normalized merchant and note of each expense, at the same index. */
 const getSearchIndex = memoizeByIdentity((expenses: readonly Expense[]): string[] => {

@@ -1,5 +1,5 @@
 import { type FormikConfig, type FormikErrors, getIn, setIn, useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { describeFailure } from '../feedback/failure';
@@ -47,6 +47,8 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
       }, {}),
   });
   const { errors, setFieldError, setFieldValue, submitForm, validateForm } = formik;
+  // Every field re-renders with it, which must not delay the save itself.
+  const isSubmitting = useDeferredValue(formik.isSubmitting);
 
   useEffect(() => {
     // Android's Back hides the keyboard without blurring the input.
@@ -112,7 +114,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
     activeField,
     firstInvalidField,
     isDirty: formik.dirty || Object.values(typedTexts).some((typedText) => typedText.error),
-    isSubmitting: formik.isSubmitting,
+    isSubmitting,
     getError: (name) => getMessage(errors, name),
     setError: setFieldError,
     setValue,

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // FlashList otherwise scrolls to hide a row that is inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the viewport rows are rendered, in points. */
+const DRAW_DISTANCE = 250;
 
 /**
  * A FlashList that is safe in a hidden container. There every row measures zero, and FlashList
@@ -16,6 +18,8 @@ export function VirtualList<Item>(
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  // The first frame renders only the rows that it shows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   return (
     <View style={styles.container}>
@@ -27,6 +31,7 @@ export function VirtualList<Item>(
       {!isCollapsed && (
         <FlashList
           ref={listRef}
+          drawDistance={drawDistance}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={SCROLL_ANCHORING}
