@@ -1,6 +1,6 @@
 import type { ActionResult, ErrorDetail } from '@waypurse/domain/api/contract';
 import { memoizeByIdentity } from '@waypurse/domain/collections/maps';
-import { MAX_BATCH_BYTES, MAX_BATCH_WRITES } from '@waypurse/domain/writes/write';
+import { MAX_BATCH_BYTES } from '@waypurse/domain/writes/write';
 
 import type { SyncApi } from '@/api/backend';
 import { isRefusal, NetworkError } from '@/api/errors';
@@ -9,6 +9,8 @@ import type { QueueEntry } from './queueEntry';
 
 // One UTF-16 code unit is at most three bytes of UTF-8.
 const MAX_BATCH_LENGTH = MAX_BATCH_BYTES / 3;
+// Fewer than the server takes, because a request is serialized in one task.
+const WRITES_PER_REQUEST = 2500;
 
 export interface PushOutcome {
   entry: QueueEntry;
@@ -27,7 +29,7 @@ function selectBatch(entries: readonly QueueEntry[]): QueueEntry[] {
   for (const entry of entries) {
     writeCount += entry.writes.length;
     length += getJsonLength(entry);
-    const fits = writeCount <= MAX_BATCH_WRITES && length <= MAX_BATCH_LENGTH;
+    const fits = writeCount <= WRITES_PER_REQUEST && length <= MAX_BATCH_LENGTH;
     if (batch[0] && !(fits && entry.minorDigits === batch[0].minorDigits)) break;
     batch.push(entry);
   }
