@@ -1,19 +1,11 @@
 /** `npm run dev`, and with `--preview`, `npm run preview`. */
 import { parseArgs } from 'node:util';
 
-import { startListening } from '@waypurse/server/src/http/listen';
-import express from 'express';
-
 import { createSampleAccountIfMissing, SAMPLE_LOGIN } from '../sample/account';
 import { startDevApi } from './api';
 import { startMetro } from './metro';
-import { buildPreview, createPreviewRouter } from './preview';
-import { HOST, readDevSettings } from './settings';
-
-async function startPreview(port: number, apiUrl: string): Promise<void> {
-  await buildPreview();
-  await startListening(express().use(createPreviewRouter(apiUrl)), { host: HOST, port });
-}
+import { startPreview } from './preview';
+import { readDevSettings } from './settings';
 
 async function startWaypurse(): Promise<void> {
   const { values: options } = parseArgs({ options: { preview: { type: 'boolean' } } });

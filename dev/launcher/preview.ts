@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { startListening } from '@waypurse/server/src/http/listen';
 import express, { Router } from 'express';
 
 import { DEV_DIRECTORY, runExpo } from '../expo';
+import { HOST } from './settings';
 
 const BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
@@ -23,4 +25,9 @@ export function createPreviewRouter(apiUrl: string): Router {
     response.send(page.replace('</head>', `<meta name="api-url" content="${apiUrl}"></head>`));
   });
   return router;
+}
+
+export async function startPreview(port: number, apiUrl: string): Promise<void> {
+  await buildPreview();
+  await startListening(express().use(createPreviewRouter(apiUrl)), { host: HOST, port });
 }
