@@ -37,3 +37,7 @@ test.each(['', 'n/a', '#REF!', 'about 12', '1,2,3', '12.50 13.50', '2026-03-14',
     expect(readAmount(cell)).toBeNull();
   },
 );
+
+test('a code with a dollar sign states its currency', () => {
+  expect(readAmount('CAD$ 4.50').currencies).toEqual(['CAD']);
+});

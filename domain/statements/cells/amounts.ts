@@ -27,7 +27,7 @@ const NO_CURRENCIES: readonly string[] = [];
 const LOCAL_SYMBOLS = new Map(Object.entries({
   KR: ['DKK', 'ISK', 'NOK', 'SEK'], ZŁ: ['PLN'], ZL: ['PLN'], KČ: ['CZK'], FT: ['HUF'], LEI: ['RON'],
   FR: ['CHF'], US$: ['USD'], A$: ['AUD'], AU$: ['AUD'], C$: ['CAD'], CA$: ['CAD'], NZ$: ['NZD'],
-  S$: ['SGD'], HK$: ['HKD'],
+  S$: ['SGD'], HK$: ['HKD'], USD$: ['USD'], AUD$: ['AUD'], CAD$: ['CAD'], NZD$: ['NZD'],
 })); // prettier-ignore
 
 /** What a Windows-1252 `£` or `€` becomes in a file too short for its encoding to be recognised. */

@@ -88,7 +88,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
   },
   compact: { minHeight: size.touchTarget, paddingHorizontal: spacing.lg },
-  fill: { flex: 1 },
+  // Unlike `flex`, this keeps the label's width as the basis, so a row that is too narrow can wrap.
+  fill: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },

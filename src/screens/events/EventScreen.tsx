@@ -59,12 +59,15 @@ function EventDetail({ event }: { event: LifeEvent }): ReactNode {
     >
       <Inline gap="sm" wrap>
         <Button
+          fill
           variant="secondary"
+          isCompact
           label="Link existing"
           onPress={() => openSheet(LinkExpensesSheet, { event })}
         />
         <Button
           fill
+          isCompact
           label="Add expense"
           onPress={() => openSheet(ExpenseEditor, { initial: { eventId: id } })}
         />

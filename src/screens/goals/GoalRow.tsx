@@ -25,7 +25,7 @@ export function GoalRow({ progress }: { progress: GoalProgress }): ReactNode {
       title={name}
       subtitle={joinFacts(
         getGoalBadge(progress, today).label,
-        hasProjection && formatProjection(progress),
+        hasProjection && `${formatProjection(progress)} away`,
       )}
       leading={<IconTile icon={icon} hue={hue} />}
       marker={<PendingIcon table="savings-goals" id={id} />}

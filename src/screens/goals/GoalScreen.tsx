@@ -97,13 +97,16 @@ function GoalDetail({ goal }: { goal: SavingsGoal }): ReactNode {
           />
           <Inline gap="sm" wrap>
             <Button
+              fill
               variant="secondary"
+              isCompact
               label="Withdraw"
               isDisabled={progress.savedMinor <= 0}
               onPress={() => addContribution({ startsAsWithdrawal: true })}
             />
             <Button
               fill
+              isCompact
               label="Add contribution"
               onPress={() => addContribution({ startsAsWithdrawal: false })}
             />

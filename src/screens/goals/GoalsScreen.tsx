@@ -14,7 +14,7 @@ import { PanelList } from '@/components/layout/PanelList';
 import { StatRow, StatTile } from '@/components/layout/StatTile';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useToday } from '@/data/clock';
-import { useLedger, useUser } from '@/data/ledger';
+import { useLedger, useRows, useUser } from '@/data/ledger';
 
 import { GoalEditor } from './GoalEditor';
 import { GoalRow } from './GoalRow';
@@ -38,6 +38,7 @@ export function GoalsScreen(): ReactNode {
   const user = useUser();
   const [status, setStatus] = useState<GoalStatus>('active');
   const goals = listGoalProgress(useLedger(), status, useToday());
+  const hasGoals = useRows('savings-goals').length > 0;
   const totals = sumGoalProgress(goals);
 
   function addGoal(): void {
@@ -59,10 +60,12 @@ export function GoalsScreen(): ReactNode {
                 : `Of ${formatMoney(totals.targetMinor, user)} for ${formatCount(goals.length, 'goal')}`
             }
           />
-          <StatRow>
-            <StatTile label="Per month" value={formatMoney(totals.paceMinor, user)} />
-            <StatTile label="To go" value={formatMoney(totals.remainingMinor, user)} />
-          </StatRow>
+          {hasGoals && (
+            <StatRow>
+              <StatTile label="Per month" value={formatMoney(totals.paceMinor, user)} />
+              <StatTile label="To go" value={formatMoney(totals.remainingMinor, user)} />
+            </StatRow>
+          )}
         </>
       }
       items={goals}

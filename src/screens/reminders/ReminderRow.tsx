@@ -11,7 +11,7 @@ import { openSheet } from '@/components/overlays/overlayStore';
 import { ListRow } from '@/components/rows/ListRow';
 import { PendingIcon } from '@/components/sync/PendingIcon';
 import { useToday } from '@/data/clock';
-import { useLedger } from '@/data/ledger';
+import { useLedger, useRow, useRows } from '@/data/ledger';
 
 import { ReminderSheet } from './actions/ReminderSheet';
 import { ReminderAmount } from './list/ReminderAmount';
@@ -31,6 +31,9 @@ export function ReminderRow({ reminder, laterDay }: ReminderRowProps): ReactNode
   const { icon, hue } = getAppearance(reminder);
   const isPending = status === 'pending';
   const isOverdue = isPending && !laterDay && getDueState(ledger, reminder, today) === 'overdue';
+  // Two vehicles have reminders with the same titles, such as "MOT".
+  const hasSeveralVehicles = useRows('vehicles').length > 1;
+  const vehicle = useRow('vehicles', reminder.vehicleId);
   const subtitle = isPending
     ? joinFacts(
         laterDay ? formatRelativeDay(laterDay, today) : describeDue(ledger, reminder, today),
@@ -41,7 +44,7 @@ export function ReminderRow({ reminder, laterDay }: ReminderRowProps): ReactNode
 
   return (
     <ListRow
-      title={title}
+      title={joinFacts(title, hasSeveralVehicles && vehicle?.name)}
       subtitle={subtitle}
       leading={<IconTile icon={icon} hue={isOverdue ? 'red' : hue} />}
       marker={<PendingIcon table="reminders" id={id} />}

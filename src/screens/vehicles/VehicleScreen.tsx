@@ -53,7 +53,7 @@ function VehicleDetail({ vehicle }: { vehicle: Vehicle }): ReactNode {
       panel={<VehicleTotals summary={summary} />}
     >
       {!isSold(vehicle) && (
-        <Inline gap="sm" align="stretch">
+        <Inline gap="sm" wrap>
           <Button fill isCompact label="Add a cost" onPress={() => addCost(ledger, id)} />
           <Button
             fill

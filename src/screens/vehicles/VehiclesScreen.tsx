@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatMoney } from '@waypurse/domain/money/format';
 import { isSold, listVehicles } from '@waypurse/domain/vehicles/queries';
 import { sumCostTotals, summarizeVehicle } from '@waypurse/domain/vehicles/summary';
@@ -15,16 +16,17 @@ import { useLedger, useUser } from '@/data/ledger';
 import { VehicleGroup } from './parts/VehicleGroup';
 import { VehicleEditor } from './VehicleEditor';
 
-function addVehicle(): void {
-  openSheet(VehicleEditor, {});
-}
-
 export function VehiclesScreen(): ReactNode {
+  const { navigate } = useNavigation();
   const ledger = useLedger();
   const user = useUser();
   const today = useToday();
   const summaries = listVehicles(ledger).map((vehicle) => summarizeVehicle(ledger, vehicle, today));
   const totals = sumCostTotals(summaries);
+
+  function addVehicle(): void {
+    openSheet(VehicleEditor, { onSaved: (id) => navigate('Vehicle', { id }) });
+  }
 
   return (
     <PanelScreen
@@ -36,10 +38,12 @@ export function VehiclesScreen(): ReactNode {
             label="Running cost this year"
             value={formatMoney(totals.yearMinor, user)}
           />
-          <StatRow>
-            <StatTile label="This month" value={formatMoney(totals.monthMinor, user)} />
-            <StatTile label="Lifetime" value={formatMoney(totals.lifetimeMinor, user)} />
-          </StatRow>
+          {summaries.length > 0 && (
+            <StatRow>
+              <StatTile label="This month" value={formatMoney(totals.monthMinor, user)} />
+              <StatTile label="Lifetime" value={formatMoney(totals.lifetimeMinor, user)} />
+            </StatRow>
+          )}
         </>
       }
     >

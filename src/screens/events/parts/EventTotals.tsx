@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { StatRow, StatTile } from '@/components/layout/StatTile';
-import { useLedger, useUser } from '@/data/ledger';
+import { useLedger, useRows, useUser } from '@/data/ledger';
 
 interface EventTotalsProps {
   phase: EventPhase;
@@ -15,6 +15,7 @@ interface EventTotalsProps {
 
 export function EventTotals({ phase, events }: EventTotalsProps): ReactNode {
   const user = useUser();
+  const hasEvents = useRows('events').length > 0;
   const { spentMinor, budgetMinor, committedMinor } = sumEventProgress(useLedger(), events);
   return (
     <>
@@ -23,10 +24,12 @@ export function EventTotals({ phase, events }: EventTotalsProps): ReactNode {
         value={formatMoney(spentMinor, user)}
         caption="Kept out of your everyday budgets"
       />
-      <StatRow>
-        <StatTile label="Budgeted" value={formatMoney(budgetMinor, user)} />
-        <StatTile label="Committed" value={formatMoney(committedMinor, user)} />
-      </StatRow>
+      {hasEvents && (
+        <StatRow>
+          <StatTile label="Budgeted" value={formatMoney(budgetMinor, user)} />
+          <StatTile label="Committed" value={formatMoney(committedMinor, user)} />
+        </StatRow>
+      )}
     </>
   );
 }

@@ -24,16 +24,11 @@ export function ServiceFields(): ReactNode {
           name="dueMileage"
           label="Due at mileage"
           onChangeText={() => setError('dueDay', undefined)}
-          placeholder="Optional"
+          placeholder="None"
           hint={latest && `Now ${formatDistance(latest.reading, vehicle.odometerUnit)}`}
           trailing={unit}
         />
-        <IntegerField
-          name="repeatDistance"
-          label="Then every"
-          placeholder="Optional"
-          trailing={unit}
-        />
+        <IntegerField name="repeatDistance" label="Then every" placeholder="None" trailing={unit} />
       </FieldRow>
     </>
   );

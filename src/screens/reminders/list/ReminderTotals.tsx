@@ -38,20 +38,22 @@ export function ReminderTotals({
           overdueMinor > 0 && `plus ${formatMoney(overdueMinor, user)} overdue`,
         )}
       />
-      <StatRow>
-        <StatTile
-          label="Each month"
-          value={formatMoney(monthlyMinor, user)}
-          caption="on subscriptions"
-          onPress={onOpenSubscriptions}
-        />
-        <StatTile
-          label="Each year"
-          value={formatMoney(yearlyMinor, user)}
-          caption="on subscriptions"
-          onPress={onOpenSubscriptions}
-        />
-      </StatRow>
+      {yearlyMinor > 0 && (
+        <StatRow>
+          <StatTile
+            label="Each month"
+            value={formatMoney(monthlyMinor, user)}
+            caption="Subscriptions"
+            onPress={onOpenSubscriptions}
+          />
+          <StatTile
+            label="Each year"
+            value={formatMoney(yearlyMinor, user)}
+            caption="Subscriptions"
+            onPress={onOpenSubscriptions}
+          />
+        </StatRow>
+      )}
     </>
   );
 }
