@@ -12,11 +12,11 @@ import { insightRoutes, insightsTab } from './insights';
 import { notSavedRoutes } from './notSaved';
 import { reminderRoutes } from './reminders';
 import { settingsRoutes } from './settings';
-import { timelineRoutes, timelineTabs } from './timeline';
+import { timelineRoutes, timelineTab } from './timeline';
 import { vehicleRoutes } from './vehicles';
 
 /** In the order of the tab bar. */
-export const TAB_ROUTES: readonly TabRoute[] = [homeTab, expensesTab, insightsTab, ...timelineTabs];
+export const TAB_ROUTES: readonly TabRoute[] = [homeTab, expensesTab, insightsTab, timelineTab];
 
 /** The screens that a signed-in user can open above the tabs. */
 export const STACK_ROUTES: readonly StackRoute[] = [

@@ -16,6 +16,9 @@ export const timelineRoutes: StackRoute[] = [
   { name: 'TimelineEntry', path: 'timeline/:id', getScreen: () => TimelineEntryScreen },
 ];
 
-export const timelineTabs: TabRoute[] = [
-  { name: 'Timeline', path: 'timeline', icon: 'timeline-text', getScreen: () => TimelineScreen },
-];
+export const timelineTab: TabRoute = {
+  name: 'Timeline',
+  path: 'timeline',
+  icon: 'timeline-text',
+  getScreen: () => TimelineScreen,
+};

@@ -1,4 +1,5 @@
 import { formatFileSize } from '../files/format';
+import { UserFacingError } from '../text/UserFacingError';
 import { MAX_BACKUP_BYTES } from './format';
 
 const MESSAGES = {
@@ -9,8 +10,8 @@ const MESSAGES = {
   account_not_empty: 'This account already has records. Restore the backup into a new account.',
 };
 
-/** A backup that cannot be restored. `message` is written for the user. */
-export class BackupError extends Error {
+/** A backup that cannot be restored. */
+export class BackupError extends UserFacingError {
   constructor(readonly code: keyof typeof MESSAGES) {
     super(MESSAGES[code]);
     this.name = 'BackupError';

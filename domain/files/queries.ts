@@ -41,3 +41,7 @@ export function listAllFiles(ledger: Ledger, uploads: readonly FileRecord[]): Fi
     ...omitDelivered(ledger, uploads).filter((upload) => hasParent(ledger, upload)),
   ];
 }
+
+export function sumFileSizes(records: readonly FileRecord[]): number {
+  return records.reduce((sizeBytes, { row }) => sizeBytes + row.sizeBytes, 0);
+}

@@ -2,6 +2,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 
 import { MAX_FILE_BYTES } from '../records/tables/files';
+import { UserFacingError } from '../text/UserFacingError';
 import { ACCEPTED_MIME_TYPES } from './fileTypes';
 import { formatFileSize } from './format';
 
@@ -14,8 +15,8 @@ const MESSAGES = {
 
 export type FileErrorCode = keyof typeof MESSAGES;
 
-/** A file that is refused. `message` is written for the user. */
-export class FileError extends Error {
+/** A file that is refused. */
+export class FileError extends UserFacingError {
   constructor(readonly code: FileErrorCode) {
     super(MESSAGES[code]);
     this.name = 'FileError';

@@ -1,5 +1,5 @@
 import { formatInteger } from '../text/text';
-import { StatementError } from './table';
+import { StatementError } from './StatementError';
 
 const MAX_MEGABYTES = 20;
 export const MAX_STATEMENT_BYTES = MAX_MEGABYTES * 1024 * 1024;

@@ -7,11 +7,11 @@ import { toWords } from './cells/words';
 import { scoreHeader } from './csv/headerNames';
 import type { SkipReason } from './reasons';
 import type { SkippedRecord } from './statement';
+import { StatementError } from './StatementError';
 import {
   type ColumnIndexes,
   type ColumnRole,
   getCell,
-  StatementError,
   type Table,
   type TableRecord,
 } from './table';

@@ -3,7 +3,8 @@ import { Parser } from 'htmlparser2';
 import type { Steps } from '../collections/steps';
 import { cleanCell } from './cells/words';
 import { assertRowCount } from './limits';
-import { createFixedTable, StatementError, type Table, type TableRecord } from './table';
+import { StatementError } from './StatementError';
+import { createFixedTable, type Table, type TableRecord } from './table';
 
 const ROLES = [
   'date',

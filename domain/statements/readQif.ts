@@ -1,7 +1,8 @@
 import { forEachInSteps, type Steps } from '../collections/steps';
 import { cleanCell } from './cells/words';
 import { assertRowCount } from './limits';
-import { createFixedTable, StatementError, type Table, type TableRecord } from './table';
+import { StatementError } from './StatementError';
+import { createFixedTable, type Table, type TableRecord } from './table';
 
 const ROLES = ['date', 'amount', 'payee', 'note', 'category', 'type', 'account'] as const;
 const TRANSACTION_SECTION = /^!type: ?(bank|cash|ccard|credit card|oth [al])/i;

@@ -9,7 +9,7 @@ import {
   parseTable,
 } from '../../test/support/statements';
 import { MAX_STATEMENT_BYTES, MAX_STATEMENT_ROWS } from './limits';
-import { StatementError } from './table';
+import { StatementError } from './StatementError';
 
 const CSV =
   'Date,Description,Amount,Balance\n14/03/2026,"Café de la Gare",-£4.50,95.50\n15/03/2026,Salary,£90.00,185.50\n';

@@ -6,7 +6,8 @@ import { readCsv } from './csv/readCsv';
 import { assertByteCount } from './limits';
 import { readOfx } from './readOfx';
 import { readQif } from './readQif';
-import { StatementError, type Table } from './table';
+import { StatementError } from './StatementError';
+import type { Table } from './table';
 
 const SAMPLE_LENGTH = 4096;
 const ADVICE = 'Download the statement from your bank as CSV, OFX or QIF.';

@@ -29,11 +29,6 @@ export interface Table {
   records: readonly TableRecord[];
 }
 
-/** A file that cannot be read. `message` is for the user, and says what to do instead. */
-export class StatementError extends Error {
-  override name = 'StatementError';
-}
-
 export function getCell({ cells }: TableRecord, index: number | undefined): string {
   return index === undefined ? '' : (cells[index] ?? '');
 }

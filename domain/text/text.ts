@@ -31,6 +31,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Rounds down, so that only a `fraction` of 1 is 100. */
+export function toWholePercent(fraction: number): number {
+  return Math.floor(fraction * 100);
+}
+
 /** Trims typed text. Blank text is stored as null. */
 export function trimToNull(text: string): string | null {
   return text.trim() || null;

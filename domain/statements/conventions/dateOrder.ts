@@ -2,7 +2,8 @@ import { countDaysBetween, type Day } from '../../calendar/day';
 import { forEachInSteps, type Steps } from '../../collections/steps';
 import { DATE_ORDERS, type DateOrder, type DateReadings } from '../cells/dates';
 import type { Entry } from '../readEntries';
-import { getCell, StatementError } from '../table';
+import { StatementError } from '../StatementError';
+import { getCell } from '../table';
 import { EXAMPLE_COUNT, type Finding } from './finding';
 
 const DOTTED_DATE = /^\d\d?\. ?\d/;

@@ -1,7 +1,8 @@
 import { forEachInSteps, type Steps } from '../../collections/steps';
 import { readAmount } from '../cells/amounts';
 import { isDateCell } from '../cells/dates';
-import { findRole, StatementError, type Table, type TableRecord } from '../table';
+import { StatementError } from '../StatementError';
+import { findRole, type Table, type TableRecord } from '../table';
 import { assignRoles } from './assignRoles';
 import { findExportRoles } from './exportLayout';
 import { scoreHeader } from './headerNames';

@@ -6,7 +6,8 @@ import { readAmount } from '../cells/amounts';
 import { hasReading, readDate } from '../cells/dates';
 import { cleanCell } from '../cells/words';
 import { assertColumnCount, assertRowCount } from '../limits';
-import { StatementError, type TableRecord } from '../table';
+import { StatementError } from '../StatementError';
+import type { TableRecord } from '../table';
 
 const DELIMITERS = ['\t', '; ', ';', '|', ', ', ','];
 const SAMPLE_LENGTH = 32 * 1024;

@@ -1,4 +1,5 @@
 import { RecordError } from '@waypurse/domain/records/validation';
+import { UserFacingError } from '@waypurse/domain/text/UserFacingError';
 
 import { describeRequestError, type RequestFailure } from '@/auth/describeRequestError';
 
@@ -6,6 +7,7 @@ import { showToast, type ToastContent } from './toast';
 
 /** What to tell the user about a failed commit or request. */
 export function describeFailure(error: unknown): RequestFailure {
+  if (error instanceof UserFacingError) return { message: error.message };
   return error instanceof RecordError
     ? { message: Object.values(error.fieldErrors).join('. '), fields: error.fieldErrors }
     : describeRequestError(error);

@@ -1,7 +1,7 @@
 import { countLedgerRecords } from '@waypurse/domain/backup/restore';
 import type { FileRecord } from '@waypurse/domain/files/fileRecord';
 import { formatFileSize } from '@waypurse/domain/files/format';
-import { listAllFiles } from '@waypurse/domain/files/queries';
+import { listAllFiles, sumFileSizes } from '@waypurse/domain/files/queries';
 import { formatCount, formatInteger } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
@@ -20,7 +20,7 @@ import { RestoreCard } from './parts/RestoreCard';
 
 function describeFiles(records: readonly FileRecord[]): string {
   if (records.length === 0) return 'No documents';
-  const sizeBytes = records.reduce((total, { row }) => total + row.sizeBytes, 0);
+  const sizeBytes = sumFileSizes(records);
   return `And ${formatCount(records.length, 'document')} · ${formatFileSize(sizeBytes)}`;
 }
 

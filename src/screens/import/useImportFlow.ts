@@ -10,11 +10,11 @@ import type { ImportPlan } from '@waypurse/domain/imports/plan';
 import { type ReviewEdits, NO_EDITS, sumIncludedRows } from '@waypurse/domain/imports/review';
 import { assertByteCount } from '@waypurse/domain/statements/limits';
 import { readTable } from '@waypurse/domain/statements/readTable';
-import { StatementError } from '@waypurse/domain/statements/table';
+import { StatementError } from '@waypurse/domain/statements/StatementError';
 import type { StatementTotals } from '@waypurse/domain/statements/totals';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { describeFailure } from '@/components/feedback/failure';
+import { useExclusiveTask } from '@/components/feedback/useExclusiveTask';
 import { useToday } from '@/data/clock';
 import { useCommitJob, useLedger } from '@/data/ledger';
 import { useDevice } from '@/device/DeviceContext';
@@ -72,21 +72,8 @@ export function useImportFlow(): ImportFlow {
   const commitJob = useCommitJob();
   const [stage, setStage] = useState<Stage>({ name: 'start' });
   const [activity, setActivity] = useState<Activity | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const { failure, clearFailure, runTask } = useExclusiveTask(() => setActivity(null));
   const [edits, setEdits] = useState(NO_EDITS);
-  // State would be too late: both taps of a double tap can arrive before the next render.
-  const isRunningRef = useRef(false);
-
-  async function runAction(action: () => Promise<void>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setFailure(null);
-    await action().catch((error: unknown) =>
-      setFailure(error instanceof StatementError ? error.message : describeFailure(error).message),
-    );
-    setActivity(null);
-    isRunningRef.current = false;
-  }
 
   async function showDraft(file: StatementFile, choices: ImportChoices): Promise<void> {
     setActivity({ label: 'Checking the rows' });
@@ -124,12 +111,12 @@ export function useImportFlow(): ImportFlow {
     failure,
     edits,
     setEdits,
-    pickFile: () => runAction(openFile),
-    applyChoices: (file, choices) => runAction(() => showDraft(file, choices)),
+    pickFile: () => runTask(openFile),
+    applyChoices: (file, choices) => runTask(() => showDraft(file, choices)),
     changeAccount: ({ file, choices }) => setStage({ name: 'account', file, choices }),
-    saveDraft: (draft, plan) => runAction(() => commitDraft(draft, plan)),
+    saveDraft: (draft, plan) => runTask(() => commitDraft(draft, plan)),
     restartFlow: () => {
-      setFailure(null);
+      clearFailure();
       setStage({ name: 'start' });
     },
   };

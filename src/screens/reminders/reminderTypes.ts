@@ -1,14 +1,6 @@
 import type { Reminder } from '@waypurse/domain/records/schema';
-import type { CategoryColor } from '@waypurse/domain/records/tables/categories';
-import { REMINDER_TYPES } from '@waypurse/domain/records/tables/reminders';
 
-import type { IconName } from '@/components/Icon';
-
-interface Appearance {
-  label: string;
-  icon: IconName;
-  hue: CategoryColor;
-}
+import { type Appearance, listAppearanceOptions } from '@/components/appearance';
 
 const TYPE_APPEARANCES: Record<Reminder['type'], Appearance> = {
   bill: { label: 'Bill', icon: 'file-document', hue: 'blue' },
@@ -21,10 +13,7 @@ const TYPE_APPEARANCES: Record<Reminder['type'], Appearance> = {
 };
 const INCOME_APPEARANCE: Appearance = { label: 'Income', icon: 'cash-plus', hue: 'green' };
 
-export const REMINDER_TYPE_OPTIONS = REMINDER_TYPES.map((value) => ({
-  value,
-  ...TYPE_APPEARANCES[value],
-}));
+export const REMINDER_TYPE_OPTIONS = listAppearanceOptions(TYPE_APPEARANCES);
 
 export function getAppearance({ type, isIncome }: Reminder): Appearance {
   return isIncome ? INCOME_APPEARANCE : TYPE_APPEARANCES[type];

@@ -1,20 +1,19 @@
 import { formatDay } from '@waypurse/domain/calendar/format';
 import type { Vehicle } from '@waypurse/domain/records/schema';
 import { formatDistance, getDistance, listReadings } from '@waypurse/domain/vehicles/readings';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { PanelList } from '@/components/layout/PanelList';
 import { RecordScreen } from '@/components/layout/RecordScreen';
+import { usePageLimit } from '@/components/layout/usePageLimit';
 import { useLedger } from '@/data/ledger';
 import type { ScreenProps } from '@/navigation/params';
 
 import { addReading } from './parts/editors';
 import { ReadingRow } from './parts/ReadingRow';
-
-const PAGE_SIZE = 100;
 
 export function MileageScreen({ params }: ScreenProps<'VehicleMileage'>): ReactNode {
   return (
@@ -26,7 +25,10 @@ export function MileageScreen({ params }: ScreenProps<'VehicleMileage'>): ReactN
 
 function ReadingList({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const readings = listReadings(useLedger(), vehicle.id);
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [limit, extendLimit] = usePageLimit();
+  const items = readings
+    .slice(0, limit)
+    .map((log, index) => ({ log, previous: readings[index + 1] }));
 
   const unit = vehicle.odometerUnit;
   const latest = readings.at(0);
@@ -47,14 +49,10 @@ function ReadingList({ vehicle }: { vehicle: Vehicle }): ReactNode {
           }
         />
       }
-      items={readings
-        .slice(0, rowCount)
-        .map((log, index) => ({ log, previous: readings[index + 1] }))}
+      items={items}
       getKey={({ log }) => log.id}
       renderItem={(item) => <ReadingRow {...item} unit={unit} />}
-      onEndReached={() => {
-        if (rowCount < readings.length) setRowCount(rowCount + PAGE_SIZE);
-      }}
+      onEndReached={() => extendLimit(items.length)}
       empty={
         <EmptyState
           icon="counter"

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { ButtonAction } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
-import { Text } from '@/components/Text';
+import { SectionHint } from '@/components/layout/SectionHint';
 
 import { FileList } from './FileList';
 
@@ -27,9 +26,7 @@ export function FileSection({
       {records.length > 0 ? (
         <FileList records={records} />
       ) : (
-        <Card>
-          <Text color="secondaryText">{emptyMessage}</Text>
-        </Card>
+        <SectionHint>{emptyMessage}</SectionHint>
       )}
     </Section>
   );

@@ -1,4 +1,5 @@
 import type { FileRecord } from '@waypurse/domain/files/fileRecord';
+import { toWholePercent } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -29,7 +30,7 @@ export function UploadStatus({ row }: Pick<FileRecord, 'row'>): ReactNode {
       return (
         <Stack gap="xs" style={styles.status}>
           <ProgressBar value={state.fraction} max={1} tone="brand" />
-          <Text variant="caption">{`Uploading ${Math.floor(state.fraction * 100)}%`}</Text>
+          <Text variant="caption">{`Uploading ${toWholePercent(state.fraction)}%`}</Text>
         </Stack>
       );
     case 'failed':

@@ -22,6 +22,7 @@ import { PanelList } from '@/components/layout/PanelList';
 import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
 import { StatTile } from '@/components/layout/StatTile';
+import { usePageLimit } from '@/components/layout/usePageLimit';
 import { Text } from '@/components/Text';
 
 import { TotalsPanel } from '../TotalsPanel';
@@ -31,7 +32,6 @@ import { OmittedRow } from './OmittedRow';
 import { PlannedRowItem } from './PlannedRowItem';
 import { ReviewNotices } from './ReviewNotices';
 
-const PAGE_SIZE = 100;
 const FILTER_OPTIONS: Option<ReviewFilter>[] = [
   { value: 'all', label: 'New' },
   { value: 'flagged', label: 'To check' },
@@ -52,9 +52,9 @@ interface ReviewStepProps {
 export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
   const { edits, setEdits } = flow;
   const [filter, setFilter] = useState<ReviewFilter>('all');
-  // FlashList lays out every item that it is given, so it is given one more page at a time.
-  const [itemCount, setItemCount] = useState(PAGE_SIZE);
+  const [limit, extendLimit] = usePageLimit();
   const items = listReviewItems(plan, edits, filter);
+  const pageItems = items.slice(0, limit);
   const totals = sumIncludedRows(plan, edits);
   const excludedCount = countExcludedRecords(plan, totals);
   const hasIncludedRow = items.some((item) => 'id' in item && isIncluded(item, edits));
@@ -95,20 +95,18 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
             />
           </TotalsPanel>
         }
-        items={items.slice(0, itemCount)}
+        items={pageItems}
         getKey={({ record }) => String(record.rowNumber)}
         getItemType={(item) => ('reason' in item ? 'omitted' : 'planned')}
         renderItem={renderItem}
-        onEndReached={() => {
-          if (itemCount < items.length) setItemCount(itemCount + PAGE_SIZE);
-        }}
+        onEndReached={() => extendLimit(pageItems.length)}
         empty={
           <Text color="secondaryText" align="center">
             {EMPTY_MESSAGES[filter]}
           </Text>
         }
         footer={
-          itemCount >= items.length && (
+          limit >= items.length && (
             <Button variant="text" label="Use another file" onPress={flow.restartFlow} />
           )
         }

@@ -1,3 +1,4 @@
+import { toWholePercent } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
 import { LoadingState } from '@/components/feedback/LoadingState';
@@ -9,7 +10,7 @@ import type { Activity } from '../useImportFlow';
 
 export function ActivityStep({ label, progress }: Activity): ReactNode {
   const progressTile = progress !== undefined && (
-    <HeadlineTile label="Saved on this phone" value={`${Math.floor(progress * 100)}%`}>
+    <HeadlineTile label="Saved on this phone" value={`${toWholePercent(progress)}%`}>
       <ProgressBar value={progress} max={1} />
     </HeadlineTile>
   );

@@ -1,19 +1,18 @@
 import type { Reminder } from '@waypurse/domain/records/schema';
 import { formatInteger } from '@waypurse/domain/text/text';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PanelList, type PanelListProps } from '@/components/layout/PanelList';
 import type { PanelScreenProps } from '@/components/layout/PanelScreen';
 import { Inline } from '@/components/layout/Stack';
+import { usePageLimit } from '@/components/layout/usePageLimit';
 import { RowGroupItem } from '@/components/rows/RowGroup';
 import { Text } from '@/components/Text';
 import { spacing } from '@/themes/tokens';
 
 import { ReminderRow } from '../ReminderRow';
 import type { ReminderSection } from './views';
-
-const PAGE_SIZE = 100;
 
 interface ListItem {
   section: ReminderSection;
@@ -25,13 +24,13 @@ interface ReminderListProps extends PanelScreenProps, Pick<PanelListProps<never>
   sections: readonly ReminderSection[];
 }
 
-function listItems(sections: readonly ReminderSection[], itemCount: number): ListItem[] {
+function listItems(sections: readonly ReminderSection[], limit: number): ListItem[] {
   return sections
     .filter(({ reminders }) => reminders.length > 0)
     .flatMap((section) =>
-      [null, ...section.reminders.slice(0, itemCount)].map((reminder) => ({ section, reminder })),
+      [null, ...section.reminders.slice(0, limit)].map((reminder) => ({ section, reminder })),
     )
-    .slice(0, itemCount);
+    .slice(0, limit);
 }
 
 function renderItem({ section: { title, reminders }, reminder }: ListItem): ReactNode {
@@ -53,8 +52,8 @@ function renderItem({ section: { title, reminders }, reminder }: ListItem): Reac
 
 /** A `PanelScreen` that ends with any number of reminders, given to the list a page at a time. */
 export function ReminderList({ sections, ...screen }: ReminderListProps): ReactNode {
-  const [itemCount, setItemCount] = useState(PAGE_SIZE);
-  const items = listItems(sections, itemCount);
+  const [limit, extendLimit] = usePageLimit();
+  const items = listItems(sections, limit);
   return (
     <PanelList
       {...screen}
@@ -63,9 +62,7 @@ export function ReminderList({ sections, ...screen }: ReminderListProps): ReactN
       getKey={({ section, reminder }) => reminder?.id ?? section.title}
       getItemType={({ reminder }) => (reminder ? 'reminder' : 'heading')}
       renderItem={renderItem}
-      onEndReached={() => {
-        if (items.length === itemCount) setItemCount(itemCount + PAGE_SIZE);
-      }}
+      onEndReached={() => extendLimit(items.length)}
     />
   );
 }

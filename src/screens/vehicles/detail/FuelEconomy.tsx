@@ -14,13 +14,12 @@ import { Figure } from '@/components/Figure';
 import { joinFacts } from '@/components/joinFacts';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
+import { SectionHint } from '@/components/layout/SectionHint';
 import { Stack } from '@/components/layout/Stack';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { Text } from '@/components/Text';
 import { useCommit, useLedger } from '@/data/ledger';
 import { ExpenseEditor } from '@/screens/expenses/ExpenseEditor';
-
-import { SectionHint } from './SectionHint';
 
 const MAX_POINT_COUNT = 12;
 const UNIT_OPTIONS = ECONOMY_UNITS.map((value) => ({ value, label: ECONOMY_UNIT_LABELS[value] }));

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Section } from '@/components/layout/Section';
+import { SectionHint } from '@/components/layout/SectionHint';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useToday } from '@/data/clock';
 import { useLedger } from '@/data/ledger';
 
 import { CostRow } from '../parts/CostRow';
-import { SectionHint } from './SectionHint';
 
 const ROW_COUNT = 3;
 

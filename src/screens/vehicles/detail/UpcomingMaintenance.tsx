@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { Section } from '@/components/layout/Section';
+import { SectionHint } from '@/components/layout/SectionHint';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { useToday } from '@/data/clock';
 import { useLedger } from '@/data/ledger';
 import { ReminderEditor } from '@/screens/reminders/ReminderEditor';
 import { ReminderRow } from '@/screens/reminders/ReminderRow';
-
-import { SectionHint } from './SectionHint';
 
 export function UpcomingMaintenance({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { due, upcoming } = getVehicleReminders(useLedger(), vehicle.id, useToday());

@@ -1,7 +1,7 @@
 import { formatDay } from '@waypurse/domain/calendar/format';
 import type { MileageLog } from '@waypurse/domain/records/schema';
 import { getCostType } from '@waypurse/domain/vehicles/costs';
-import { formatDistance, type OdometerUnit } from '@waypurse/domain/vehicles/readings';
+import { formatDistance, getDistance, type OdometerUnit } from '@waypurse/domain/vehicles/readings';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -33,7 +33,7 @@ export function ReadingRow({ log, previous, unit }: ReadingRowProps): ReactNode 
       marker={<PendingIcon table="mileage-logs" id={id} />}
       trailing={
         previous && (
-          <Text variant="strongCaption">+{formatDistance(reading - previous.reading, unit)}</Text>
+          <Text variant="strongCaption">+{formatDistance(getDistance([log, previous]), unit)}</Text>
         )
       }
       onPress={() => openSheet(ReadingEditor, { initial: { id, vehicleId } })}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/layout/Card';
-import { Text } from '@/components/Text';
+import { Text } from '../Text';
+import { Card } from './Card';
 
 /** The content of an empty section: what would fill it. */
 export function SectionHint({ children }: { children: string }): ReactNode {
