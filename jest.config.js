@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -84,6 +86,8 @@ function definePhoneProject(platform, preset) {
 }
 
 module.exports = {
+  // Jest's default leaves one of two cores idle. The cap keeps within PostgreSQL's connection limit.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     nodeProject,
