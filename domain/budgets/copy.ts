@@ -4,10 +4,14 @@ import { deriveBudgetId } from '../records/ids';
 import { type Change, createRow } from '../writes/changes';
 import { listCategoriesWithoutLimit } from './summary';
 
-/** Creates, in `month`, each limit of the previous month whose category has none there yet. */
-export function buildBudgetCopies(ledger: Ledger, month: Month): Change[] {
+/** Creates, in `month`, each limit of `sourceMonth` whose category has none there yet. */
+export function buildBudgetCopies(
+  ledger: Ledger,
+  month: Month,
+  sourceMonth: Month = addMonths(month, -1),
+): Change[] {
   const unbudgetedIds = new Set(listCategoriesWithoutLimit(ledger, month).map(({ id }) => id));
-  return findRows(ledger, 'budgets', 'month', addMonths(month, -1))
+  return findRows(ledger, 'budgets', 'month', sourceMonth)
     .filter(({ categoryId }) => unbudgetedIds.has(categoryId))
     .map(({ categoryId, limitMinor }) =>
       createRow(

@@ -1,3 +1,4 @@
+import { buildMonthStartChanges } from '@waypurse/domain/budgets/monthStart';
 import { formatDayRange } from '@waypurse/domain/calendar/format';
 import { getMonthOfDay, getMonthRange } from '@waypurse/domain/calendar/month';
 import type { ReactNode } from 'react';
@@ -7,18 +8,20 @@ import { IntegerField } from '@/components/fields/IntegerField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { useToday } from '@/data/clock';
-import { useUser } from '@/data/ledger';
-import { useUserActions } from '@/data/user';
+import { useCommit, useUser } from '@/data/ledger';
 
 const MAX_MONTH_START_DAY = 28;
 
 export function MonthStartSheet(): ReactNode {
   const today = useToday();
   const user = useUser();
-  const { updateUser } = useUserActions();
+  const commit = useCommit();
   const form = useForm({
     initialValues: { monthStartDay: user.monthStartDay },
-    onSubmit: (values) => updateUser('Month start day', values),
+    onSubmit: (values) =>
+      commit('Month start day', (ledger) =>
+        buildMonthStartChanges(ledger, values.monthStartDay, today),
+      ),
   });
   const { monthStartDay } = form.values;
   const isValid = monthStartDay >= 1 && monthStartDay <= MAX_MONTH_START_DAY;
