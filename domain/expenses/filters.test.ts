@@ -23,6 +23,7 @@ test.each([
   [{ categoryId: bills.id }, ['Water']],
   [{ eventId: 'wedding' }, ['Florist']],
   [{ month: '2026-06', isEverydayOnly: true }, ['Water']],
+  [{ isEventOnly: true }, ['Florist']],
   [{ search: 'bakery' }, ['Bakery', 'Old Bakery']],
 ])('%j matches %j', (filter, expected) => {
   expect(listMatches(filter)).toEqual(expected);

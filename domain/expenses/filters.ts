@@ -22,6 +22,8 @@ export interface ExpenseFilter extends PeriodFilter {
   categoryId?: string;
   eventId?: string;
   isEverydayOnly?: boolean;
+  /** Expenses that are linked to any event. */
+  isEventOnly?: boolean;
   vehicleId?: string;
   /** A vehicle's expense without a cost type counts as `other`. */
   vehicleCostType?: CostType;
@@ -52,7 +54,8 @@ function matchesLinks(expense: Expense, filter: ExpenseFilter): boolean {
     (!filter.vehicleId || expense.vehicleId === filter.vehicleId) &&
     (!filter.vehicleCostType ||
       (expense.vehicleId !== null && getCostType(expense) === filter.vehicleCostType)) &&
-    (!filter.isEverydayOnly || isEverydayExpense(expense))
+    (!filter.isEverydayOnly || isEverydayExpense(expense)) &&
+    (!filter.isEventOnly || !isEverydayExpense(expense))
   );
 }
 

@@ -13,15 +13,34 @@ import { PeriodChip } from '../PeriodChip';
 import { DrillDownChips } from './DrillDownChips';
 
 const EVERYDAY_ONLY = 'everyday';
+const EVENT_ONLY = 'any-event';
 
 function listEventOptions(events: readonly LifeEvent[]): Option<string | null>[] {
   return [
     { value: null, label: 'All spending', icon: 'wallet' },
     { value: EVERYDAY_ONLY, label: 'Everyday', caption: 'Not linked to an event', icon: 'coffee' },
+    {
+      value: EVENT_ONLY,
+      label: 'All events',
+      caption: 'Linked to any event',
+      icon: 'calendar-multiple',
+    },
     ...[...events]
       .sort((left, right) => compareStrings(right.startDate, left.startDate))
       .map(({ id, name }): Option<string> => ({ value: id, label: name, icon: 'calendar-star' })),
   ];
+}
+
+function getEventChoice(filter: ExpenseFilter): string | null {
+  if (filter.isEverydayOnly) return EVERYDAY_ONLY;
+  return filter.isEventOnly ? EVENT_ONLY : (filter.eventId ?? null);
+}
+
+function toEventCriteria(choice: string | null): ExpenseFilter {
+  const isEverydayOnly = choice === EVERYDAY_ONLY;
+  const isEventOnly = choice === EVENT_ONLY;
+  const isOneEvent = choice !== null && !isEverydayOnly && !isEventOnly;
+  return { isEverydayOnly, isEventOnly, eventId: isOneEvent ? choice : undefined };
 }
 
 interface FilterChipsProps {
@@ -49,11 +68,8 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
       <FilterChip
         label="Event"
         options={listEventOptions(events)}
-        value={filter.isEverydayOnly ? EVERYDAY_ONLY : (filter.eventId ?? null)}
-        onChange={(value) => {
-          const isEverydayOnly = value === EVERYDAY_ONLY;
-          onChange({ isEverydayOnly, eventId: isEverydayOnly ? undefined : (value ?? undefined) });
-        }}
+        value={getEventChoice(filter)}
+        onChange={(choice) => onChange(toEventCriteria(choice))}
       />
     </ChipRow>
   );

@@ -18,6 +18,7 @@ export function readFilterParams(params: ExpenseFilter): ExpenseFilter {
     categoryId: readTextParam(params.categoryId),
     eventId: readTextParam(params.eventId),
     isEverydayOnly: readFlagParam(params.isEverydayOnly),
+    isEventOnly: readFlagParam(params.isEventOnly),
     vehicleId: readTextParam(params.vehicleId),
     vehicleCostType: VEHICLE_COST_TYPES.find((type) => type === params.vehicleCostType),
     merchant: readTextParam(params.merchant),

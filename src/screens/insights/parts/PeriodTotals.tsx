@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { DayRange } from '@waypurse/domain/calendar/day';
 import { formatDayRange } from '@waypurse/domain/calendar/format';
 import { getSpendingTotals } from '@waypurse/domain/expenses/totals';
@@ -12,7 +11,6 @@ import { useLedger, useUser } from '@/data/ledger';
 import { useOpenExpenses } from './useOpenExpenses';
 
 export function PeriodTotals({ range }: { range: DayRange }): ReactNode {
-  const navigation = useNavigation();
   const user = useUser();
   const openExpenses = useOpenExpenses(range);
   const { everydayMinor, eventMinor, allMinor } = getSpendingTotals(useLedger(), range);
@@ -29,7 +27,7 @@ export function PeriodTotals({ range }: { range: DayRange }): ReactNode {
           <StatTile
             label="Events"
             value={formatMoney(eventMinor, user)}
-            onPress={() => navigation.navigate('Events')}
+            onPress={() => openExpenses({ isEventOnly: true })}
           />
           <StatTile
             label="All spending"
