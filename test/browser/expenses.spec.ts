@@ -47,7 +47,7 @@ test('choosing a suggested merchant fills in its usual category', async ({
   await expect(page.getByRole('radio', { name: 'Transport' })).toBeChecked();
 });
 
-test('a search covers the whole history', async ({ page, phone, account }) => {
+test('a search covers the whole history until it is cleared', async ({ page, phone, account }) => {
   await account.seedRows('expenses', [
     { merchant: 'Café Rouge', date: '2020-03-01' },
     { merchant: 'Bakery' },
@@ -59,6 +59,11 @@ test('a search covers the whole history', async ({ page, phone, account }) => {
 
   await expect(page.getByRole('button', { name: /^Café Rouge/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Bakery/ })).toBeHidden();
+
+  await phone.pressButton('Clear search');
+
+  await expect(page.getByRole('button', { name: /^Bakery/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Café Rouge/ })).toBeHidden();
 });
 
 test('an expense is deleted after a confirmation', async ({ page, phone, account }) => {

@@ -1,4 +1,5 @@
-import type { ExpenseFilter } from '@waypurse/domain/expenses/filters';
+import type { ExpenseFilter, PeriodFilter } from '@waypurse/domain/expenses/filters';
+import { useState } from 'react';
 
 import { useCurrentMonth } from '@/data/clock';
 import { useStateFromParams } from '@/navigation/useStateFromParams';
@@ -20,12 +21,20 @@ export function useListFilter(params: ExpenseFilter | undefined): ListFilter {
     params,
     params ? readFilterParams(params) : { month },
   );
+  const [periodBeforeSearch, setPeriodBeforeSearch] = useState<PeriodFilter>({});
   const changeFilter = (change: ExpenseFilter): void => setFilter({ ...filter, ...change });
-  return {
-    filter,
-    changeFilter,
-    // A new search covers the whole history. The month chip can then narrow it.
-    changeSearch: (search) => changeFilter(filter.search ? { search } : { ...NO_PERIOD, search }),
-    clearFilter: () => setFilter({}),
-  };
+
+  /** A new search covers the whole history, and clearing it restores the period that it replaced. */
+  function changeSearch(search: string): void {
+    if (search === '') {
+      changeFilter({ ...periodBeforeSearch, search });
+    } else if (filter.search) {
+      changeFilter({ search });
+    } else {
+      setPeriodBeforeSearch({ month: filter.month, start: filter.start, end: filter.end });
+      changeFilter({ ...NO_PERIOD, search });
+    }
+  }
+
+  return { filter, changeFilter, changeSearch, clearFilter: () => setFilter({}) };
 }
