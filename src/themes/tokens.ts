@@ -42,11 +42,15 @@ export const size = {
   /** The thickness of a grabber, a tab indicator or a coloured stripe. */
   stripe: 4,
   maxChipWidth: 240,
+  minRowTextWidth: 104,
   multilineField: 88,
   dialogWidth: 360,
   /** The width of the app on a wide window. */
   columnWidth: 560,
 } as const;
+
+/** A window below `width` is narrow, and one below `height` is short. */
+export const breakpoint = { width: 360, height: 740 } as const;
 
 export const iconSize = { xs: 14, sm: 16, md: 20, lg: 24, xl: 28 } as const;
 export const tileSize = { sm: 40, md: 44, lg: 54 } as const;
@@ -55,6 +59,7 @@ export const opacity = { disabled: 0.4, pressed: 0.75, scrim: 0.6 } as const;
 
 export const motion = {
   sheetDurationMs: 250,
+  doubleTapIntervalMs: 350,
   thumbSpring: { damping: 20, stiffness: 220, mass: 0.7 },
   pressedScale: 0.92,
 } as const;

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -19,8 +19,21 @@ export function Scrim({ onPress }: { onPress(): void }): ReactNode {
     scrimOpacity.set(withTiming(target, { duration: motion.sheetDurationMs }));
   }, [isClosing, scrimOpacity]);
 
+  // The second tap of a double tap lands here, and would close what the first tap opened.
+  const acceptsPressRef = useRef(false);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      acceptsPressRef.current = true;
+    }, motion.doubleTapIntervalMs);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function handlePress(): void {
+    if (acceptsPressRef.current) onPress();
+  }
+
   return (
-    <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill}>
+    <Pressable aria-hidden tabIndex={-1} onPress={handlePress} style={StyleSheet.absoluteFill}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
       />
