@@ -52,6 +52,7 @@ test.each([
   ['a budget warning', { budgets: [{ limitMinor: 1000 }] }],
   ['an overdue reminder', { reminders: [{ dueAt: '2026-06-09T08:00:00.000Z' }] }],
   ['a cost due this week', { reminders: [{ expectedAmountMinor: 500 }] }],
+  ['more spending than income', { incomes: [{ date: TODAY, amountMinor: 1 }] }],
 ])('a day with %s is not quiet', (_name, values) => {
   expect(buildBriefing({ expenses: [{}], ...values }).isQuiet).toBe(false);
 });

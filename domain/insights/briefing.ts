@@ -2,6 +2,7 @@ import { type BudgetLine, getBudgetSummary, listBudgetWarnings } from '../budget
 import type { Day } from '../calendar/day';
 import { addMonths, getMonthOfDay } from '../calendar/month';
 import { hasAnyExpense } from '../expenses/filters';
+import { getLeftToSpend } from '../incomes/leftToSpend';
 import { findRows, getUser, type Ledger } from '../ledger/ledger';
 import { getReminderAlerts, listCostsDueSoon } from '../reminders/briefing';
 import { listRecommendations } from './recommendations';
@@ -15,13 +16,18 @@ export interface Briefing {
   warnings: BudgetLine[];
   /** At most three, each on a subject that nothing else in the briefing covers. */
   recommendations: Recommendation[];
-  /** The account has expenses, and no budget or reminder needs attention. */
+  /** The account has expenses, and no budget, reminder or shortfall needs attention. */
   isQuiet: boolean;
 }
 
 function hasReminderNews(ledger: Ledger, today: Day): boolean {
   const { overdue, approaching } = getReminderAlerts(ledger, today);
   return overdue.length + approaching.length + listCostsDueSoon(ledger, today).length > 0;
+}
+
+function hasShortfall(ledger: Ledger, today: Day): boolean {
+  const { incomeMinor, leftMinor } = getLeftToSpend(ledger, today);
+  return incomeMinor > 0 && leftMinor < 0;
 }
 
 function isRepetition(candidate: Recommendation, selected: Recommendation): boolean {
@@ -63,6 +69,7 @@ export function getBriefing(ledger: Ledger, today: Day): Briefing {
     hasAnyExpense(ledger) &&
     warnings.length === 0 &&
     !hasReminderNews(ledger, today) &&
+    !hasShortfall(ledger, today) &&
     recommendations.every(({ kind }) => kind !== 'document_expiry');
   return { warnings, recommendations, isQuiet };
 }
