@@ -1,3 +1,5 @@
+import './browser/switch.css';
+
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
