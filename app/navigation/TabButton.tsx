@@ -30,6 +30,7 @@ export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps):
         variant="badge"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}

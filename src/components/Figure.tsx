@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import type { ColorRole } from '@/themes/palettes';
-import { fitFontSize, MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
+import { fitFontSize } from '@/themes/typography';
 
 import { Text } from './Text';
 
@@ -20,7 +20,6 @@ export function Figure({ variant, color, children }: FigureProps): ReactNode {
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
       style={{ fontSize: fitFontSize(variant, children.length, width) }}
     >

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import type { ColorRole } from '@/themes/palettes';
 import { useTheme } from '@/themes/ThemeContext';
-import { MAX_FONT_SCALE, type TextVariant, typography } from '@/themes/typography';
+import { getMaxFontScale, type TextVariant, typography } from '@/themes/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,7 +22,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const defaultColor = variant === 'label' || variant === 'caption' ? 'secondaryText' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         variantStyles[variant],
         { color: colors[color ?? defaultColor] },

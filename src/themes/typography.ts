@@ -50,6 +50,15 @@ export const MAX_FONT_SCALE = 2;
 /** For text in a control that cannot grow, such as a tab or a key. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
+/** The size, in points, of a row's title at `MAX_FONT_SCALE`. */
+const MAX_SCALED_FONT_SIZE = typography.rowTitle.fontSize * MAX_FONT_SCALE;
+
+/** A larger style scales less, as the system's own do, so that a heading's words stay whole. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
+  return Math.min(Math.max(scale, MAX_COMPACT_FONT_SCALE), MAX_FONT_SCALE);
+}
+
 /** The mean advance of a formatted amount's characters, as a fraction of the font size. */
 const FIGURE_CHARACTER_WIDTH = 0.58;
 

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     minHeight: size.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xxs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.field,
     backgroundColor: colors.pressed,
   },

@@ -1,9 +1,16 @@
 import type { CategoryColor } from '@waypurse/domain/records/tables/categories';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useTheme } from '@/themes/ThemeContext';
 import { borderWidth, iconSize, opacity, radius, size, spacing } from '@/themes/tokens';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/themes/typography';
 
 import { Icon, type IconName } from '../Icon';
 import { useSurfaceStyle } from '../layout/SurfaceContext';
@@ -37,6 +44,8 @@ export function Chip({
 }: ChipProps): ReactNode {
   const surfaceStyle = useSurfaceStyle();
   const { colors, hues } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(size.maxChipWidth * fontScale, width - 2 * spacing.gutter);
   const { fill, onFill } = hue ? hues[hue] : { fill: colors.brand, onFill: colors.onBrand };
   const foreground = isSelected ? onFill : colors.text;
   const hasSwatch = hue !== undefined && !isSelected;
@@ -50,6 +59,7 @@ export function Chip({
       style={({ pressed }) => [
         styles.chip,
         styles[shape],
+        { maxWidth },
         isSelected ? { backgroundColor: fill, borderColor: fill } : surfaceStyle,
         pressed && styles.pressed,
       ]}
@@ -59,7 +69,7 @@ export function Chip({
       <Text
         variant="chip"
         numberOfLines={1}
-        adjustsFontSizeToFit={shape === 'box'}
+        maxFontSizeMultiplier={shape === 'box' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={[styles.label, { color: foreground }]}
       >
         {label}
@@ -76,7 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.label,
     minHeight: size.touchTarget,
-    maxWidth: size.maxChipWidth,
     borderWidth: borderWidth.control,
   },
   pill: { minWidth: size.touchTarget, paddingHorizontal: spacing.field, borderRadius: radius.pill },

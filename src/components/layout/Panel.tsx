@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { useGoBack } from '@/navigation/useGoBack';
 import { createThemedStyles } from '@/themes/ThemeContext';
 import { size, spacing } from '@/themes/tokens';
-import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
 
 import { IconButton } from '../controls/IconButton';
 import { SyncPill } from '../sync/SyncPill';
@@ -40,7 +39,6 @@ export function Panel({ title, subtitle, actions, children }: PanelProps): React
                   role="heading"
                   variant={goBack ? 'pushedTitle' : 'screenTitle'}
                   numberOfLines={2}
-                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
                   {title}
                 </Text>

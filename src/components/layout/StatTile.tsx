@@ -6,6 +6,7 @@ import { spacing } from '@/themes/tokens';
 
 import { Figure } from '../Figure';
 import { Text } from '../Text';
+import { useWindowTraits } from '../useWindowTraits';
 import { Card } from './Card';
 import { Inline } from './Stack';
 
@@ -20,11 +21,12 @@ interface StatTileProps {
 
 /** A supporting figure. Put two in a `StatRow`. */
 export function StatTile({ label, value, color, caption, onPress }: StatTileProps): ReactNode {
+  const { hasLargeText } = useWindowTraits();
   return (
     <Card
       accessibleName={[label, value, caption].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, hasLargeText && styles.fullWidth]}
     >
       <Text variant="label">{label}</Text>
       <Figure variant="figure" color={color}>
@@ -36,9 +38,15 @@ export function StatTile({ label, value, color, caption, onPress }: StatTileProp
 }
 
 export function StatRow({ children }: { children: ReactNode }): ReactNode {
-  return <Inline align="stretch">{children}</Inline>;
+  const { hasLargeText } = useWindowTraits();
+  return (
+    <Inline align="stretch" wrap={hasLargeText}>
+      {children}
+    </Inline>
+  );
 }
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
+  fullWidth: { minWidth: '100%' },
 });

@@ -65,7 +65,7 @@ function OptionSheet<Value>({
               subtitle={option.caption}
               isMultiline
               leading={option.icon && <IconTile icon={option.icon} hue={option.hue} size="sm" />}
-              trailing={option.value === value && <Icon name="check-bold" color="brandText" />}
+              accessory={option.value === value && <Icon name="check-bold" color="brandText" />}
               onPress={() => {
                 close();
                 onSelect(option.value);

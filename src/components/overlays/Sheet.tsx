@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, spacing } from '@/themes/tokens';
-import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
 
 import { IconButton } from '../controls/IconButton';
 import { FormScrollView } from '../forms/FormScrollView';
@@ -42,12 +41,7 @@ export function Sheet({
         ) : (
           <Inline style={styles.header}>
             <Stack gap="xxs" fill style={styles.titles}>
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              >
+              <Text role="heading" variant="title" numberOfLines={2}>
                 {frame.title}
               </Text>
               {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, Pressable, useWindowDimensions, View } from 'react-native';
+import { type AccessibilityProps, Pressable, View } from 'react-native';
 
 import { createThemedStyles } from '@/themes/ThemeContext';
 import { size, spacing } from '@/themes/tokens';
-import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useWindowTraits } from '../useWindowTraits';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
@@ -15,10 +15,15 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   leading?: ReactNode;
   /** Directly after the title: usually a `PendingIcon`. */
   marker?: ReactNode;
-  /** Usually `Money` or a `Badge`. It must not be a control if the row has `onPress`. */
+  /**
+   * Usually `Money` or a `Badge`. It moves beneath the text when there is no room beside it.
+   * It must not be a control if the row has `onPress`.
+   */
   trailing?: ReactNode;
+  /** An icon or a switch, which always stays at the row's end. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
-  /** Wraps long text, which is otherwise truncated to one line. */
+  /** Wraps long text, which is otherwise truncated. */
   isMultiline?: boolean;
   onPress?(): void;
   /** Full-width content beneath the row, such as a `ProgressSummary`. */
@@ -32,6 +37,7 @@ export function ListRow({
   leading,
   marker,
   trailing,
+  accessory,
   hasChevron = false,
   isMultiline = false,
   onPress,
@@ -39,28 +45,30 @@ export function ListRow({
   ...accessibility
 }: ListRowProps): ReactNode {
   const styles = useStyles();
-  // Large text leaves no room beside the title, so the trailing content moves beneath it.
-  const isStacked = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
-  const lineCount = isMultiline || isStacked ? undefined : 1;
+  const { isNarrow, hasLargeText } = useWindowTraits();
+  const maxLineCount = isNarrow ? 2 : 1;
+  const lineCount = isMultiline || hasLargeText ? undefined : maxLineCount;
   const content = (
     <>
       <View style={styles.line}>
         {leading}
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
-            <Text variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
-              {title}
-            </Text>
-            {marker}
+        <View style={styles.body}>
+          <View style={[styles.texts, hasLargeText && styles.fullWidth]}>
+            <View style={styles.titleLine}>
+              <Text variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
+                {title}
+              </Text>
+              {marker}
+            </View>
+            {Boolean(subtitle) && (
+              <Text variant="caption" numberOfLines={lineCount}>
+                {subtitle}
+              </Text>
+            )}
           </View>
-          {Boolean(subtitle) && (
-            <Text variant="caption" numberOfLines={lineCount}>
-              {subtitle}
-            </Text>
-          )}
-          {isStacked && <View style={styles.titleLine}>{trailing}</View>}
+          {trailing}
         </View>
-        {!isStacked && trailing}
+        {accessory}
         {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
       </View>
       {children}
@@ -89,7 +97,16 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: size.minRowTextWidth, gap: spacing.xxs },
+  fullWidth: { flexBasis: '100%' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   pressed: { backgroundColor: colors.pressed },

@@ -17,7 +17,7 @@ export function SwitchRow({ title, subtitle, icon, ...control }: SwitchRowProps)
       title={title}
       subtitle={subtitle}
       leading={icon && <IconTile icon={icon} size="sm" />}
-      trailing={<Switch label={title} {...control} />}
+      accessory={<Switch label={title} {...control} />}
       isMultiline
     />
   );

@@ -11,10 +11,10 @@ import { ScreenFrame, useBottomPadding } from '@/components/layout/ScreenFrame';
 import { Stack } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { useIsKeyboardVisible } from '@/components/useIsKeyboardVisible';
+import { useWindowTraits } from '@/components/useWindowTraits';
 import { Wordmark } from '@/components/Wordmark';
 import { createThemedStyles } from '@/themes/ThemeContext';
 import { spacing } from '@/themes/tokens';
-import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
 
 interface AuthLayoutProps {
   title: string;
@@ -38,18 +38,18 @@ export function AuthLayout({
   const styles = useStyles();
   const bottomPadding = useBottomPadding();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isShort, hasLargeText } = useWindowTraits();
+  // With little room, a second fixed button would cover the fields, so it scrolls with them.
+  const isCompact = isShort || hasLargeText;
+  const alternativeButton = <Button variant="secondary" {...alternative} />;
   return (
     <FormContext value={form}>
       <ScreenFrame>
         <FormScrollView alwaysBounceVertical={false}>
-          <View style={styles.panel}>
+          <View style={[styles.panel, isCompact && styles.compactPanel]}>
             <Wordmark />
             <Stack gap="sm">
-              <Text
-                role="heading"
-                variant="screenTitle"
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              >
+              <Text role="heading" variant="screenTitle">
                 {title}
               </Text>
               <Text color="secondaryText">{message}</Text>
@@ -59,13 +59,14 @@ export function AuthLayout({
           <ScreenBody>
             <Stack gap="field" style={styles.fields}>
               {children}
+              {isCompact && alternativeButton}
             </Stack>
           </ScreenBody>
         </FormScrollView>
         <View style={[styles.footer, !isKeyboardVisible && { paddingBottom: bottomPadding }]}>
           {form.failure !== null && <Banner tone="negative" message={form.failure} />}
           <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
-          {!isKeyboardVisible && <Button variant="secondary" {...alternative} />}
+          {!isCompact && !isKeyboardVisible && alternativeButton}
         </View>
       </ScreenFrame>
     </FormContext>
@@ -79,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xl,
     backgroundColor: colors.panel,
   },
+  compactPanel: { gap: spacing.md, paddingVertical: spacing.md },
   fields: { paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 }));

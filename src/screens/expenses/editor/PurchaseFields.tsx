@@ -7,6 +7,7 @@ import { CategoryField } from '@/components/fields/CategoryField';
 import { RecentDayField } from '@/components/fields/RecentDayField';
 import { useFormContext } from '@/components/forms/FormContext';
 import { KeypadAmountField } from '@/components/keypad/KeypadAmountField';
+import { useWindowTraits } from '@/components/useWindowTraits';
 import { useUser } from '@/data/ledger';
 import { TripSuggestion } from '@/screens/events/TripSuggestion';
 import { VehicleFields } from '@/screens/vehicles/VehicleFields';
@@ -36,6 +37,8 @@ export function PurchaseFields({
   const user = useUser();
   const { values, initialValues, setValues } = useFormContext<PurchaseValues>();
   const [isCategoryChosen, setIsCategoryChosen] = useState(hasChosenCategory);
+  // A short window fits one field above the keypad, and the default category must not be saved unseen.
+  const [isCategoryFirst] = useState(useWindowTraits().isShort);
   const isVehicleCost = initialValues.vehicleId !== null;
 
   function suggestCategory(categoryId: string): void {
@@ -43,6 +46,9 @@ export function PurchaseFields({
     if (exists && !isCategoryChosen) setValues({ categoryId });
   }
 
+  const merchantField = (
+    <MerchantField onRecognize={({ categoryId }) => suggestCategory(categoryId)} />
+  );
   const vehicleFields = (
     <VehicleFields
       onVehicleChange={(vehicleId) => vehicleId && suggestCategory(DEFAULT_CATEGORIES.vehicle.id)}
@@ -60,7 +66,7 @@ export function PurchaseFields({
       <TripCurrencyChoice />
       {isPaidAbroad(values, user) && <ExchangeFields />}
       {isVehicleCost && vehicleFields}
-      <MerchantField onRecognize={({ categoryId }) => suggestCategory(categoryId)} />
+      {!isCategoryFirst && merchantField}
       {values.parts.length > 0 ? (
         <SplitFields categories={categories} />
       ) : (
@@ -71,6 +77,7 @@ export function PurchaseFields({
           onChange={() => setIsCategoryChosen(true)}
         />
       )}
+      {isCategoryFirst && merchantField}
       <TripSuggestion />
       <RecentDayField name="date" label="Date" isLabelHidden />
       <MoreDetails

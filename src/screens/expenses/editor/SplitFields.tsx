@@ -9,6 +9,7 @@ import { formatMoney, formatPlainAmount } from '@waypurse/domain/money/format';
 import { OTHER_CATEGORY_ID } from '@waypurse/domain/records/defaultCategories';
 import type { Category } from '@waypurse/domain/records/schema';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
@@ -17,6 +18,7 @@ import { AmountField } from '@/components/fields/AmountField';
 import { Field } from '@/components/forms/Field';
 import { useFormContext } from '@/components/forms/FormContext';
 import { Inline, Stack } from '@/components/layout/Stack';
+import { useWindowTraits } from '@/components/useWindowTraits';
 import { useUser } from '@/data/ledger';
 
 import { PartCategoryChip } from './PartCategoryChip';
@@ -57,6 +59,7 @@ export function SplitChip({ categories }: SplitProps): ReactNode {
 /** A category and an amount for each part of a split. */
 export function SplitFields({ categories }: SplitProps): ReactNode {
   const user = useUser();
+  const { hasLargeText } = useWindowTraits();
   const { values, setValue, setValues, setError } = useFormContext<PurchaseValues>();
   const { parts } = values;
   const unit = getPaidUnit(values, user);
@@ -79,8 +82,8 @@ export function SplitFields({ categories }: SplitProps): ReactNode {
   return (
     <Field name={SPLIT_TOTAL_FIELD} label="Split between" hint={`${status}.${vehicleNote}`}>
       {parts.map((_, index) => (
-        <Inline key={index} gap="xs">
-          <Stack fill>
+        <Inline key={index} gap="xs" wrap={hasLargeText}>
+          <Stack fill={!hasLargeText} style={hasLargeText && styles.fullWidth}>
             <PartCategoryChip index={index} />
           </Stack>
           <Stack fill>
@@ -115,3 +118,5 @@ export function SplitFields({ categories }: SplitProps): ReactNode {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } });

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, toIconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useWindowTraits } from '@/components/useWindowTraits';
 import type { ColorRole } from '@/themes/palettes';
 import { createThemedStyles, useTheme } from '@/themes/ThemeContext';
 import { size, spacing } from '@/themes/tokens';
@@ -27,6 +28,12 @@ export function CategoryLegendRow({
 }: CategoryLegendRowProps): ReactNode {
   const styles = useStyles();
   const { hues } = useTheme();
+  const { hasLargeText } = useWindowTraits();
+  const valueText = (
+    <Text variant="strongCaption" color={valueColor} style={styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <Pressable
       role="button"
@@ -39,10 +46,9 @@ export function CategoryLegendRow({
           {category.name}
         </Text>
         <Text variant="caption">{detail}</Text>
+        {hasLargeText && valueText}
       </View>
-      <Text variant="strongCaption" color={valueColor}>
-        {value}
-      </Text>
+      {!hasLargeText && valueText}
     </Pressable>
   );
 }
@@ -65,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
   pressed: { backgroundColor: colors.pressed },
 }));

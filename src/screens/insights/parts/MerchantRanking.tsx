@@ -28,7 +28,9 @@ export function MerchantRanking({ range }: { range: DayRange }): ReactNode {
           <MerchantRow
             key={merchant.key}
             merchant={merchant}
-            subtitle={formatCount(merchant.visitCount, 'visit')}
+            subtitle={
+              merchant.visitCount === 0 ? 'Refunds only' : formatCount(merchant.visitCount, 'visit')
+            }
             amountMinor={merchant.totalMinor}
             range={range}
           />

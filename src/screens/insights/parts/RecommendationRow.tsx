@@ -51,7 +51,7 @@ export function RecommendationRow({
         subtitle={detail}
         isMultiline
         leading={<IconTile {...APPEARANCES[kind]} />}
-        trailing={<View style={styles.buttonSpace} />}
+        accessory={<View style={styles.buttonSpace} />}
         onPress={performAction}
       >
         <Text variant="strongCaption" color="brandText" style={styles.actionLabel}>

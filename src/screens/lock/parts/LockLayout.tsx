@@ -9,7 +9,6 @@ import { Text } from '@/components/Text';
 import { Wordmark } from '@/components/Wordmark';
 import { createThemedStyles } from '@/themes/ThemeContext';
 import { borderWidth, radius, spacing } from '@/themes/tokens';
-import { MAX_COMPACT_FONT_SCALE } from '@/themes/typography';
 
 interface LockLayoutProps {
   icon: IconName;
@@ -40,12 +39,7 @@ export function LockLayout({ icon, title, message, children }: LockLayoutProps):
         <Arch />
         <Stack gap="xl" style={styles.body}>
           <Stack gap="sm">
-            <Text
-              role="heading"
-              variant="screenTitle"
-              align="center"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
+            <Text role="heading" variant="screenTitle" align="center">
               {title}
             </Text>
             <Text color="secondaryText" align="center">

@@ -5,6 +5,7 @@ import { formatMoney } from '@waypurse/domain/money/format';
 import { formatInteger } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
+import { joinFacts } from '@/components/joinFacts';
 import { HeadlineTile } from '@/components/layout/HeadlineTile';
 import { StatRow, StatTile } from '@/components/layout/StatTile';
 import { useToday } from '@/data/clock';
@@ -23,9 +24,9 @@ export function MerchantTotals({ spending, range }: MerchantTotalsProps): ReactN
   return (
     <>
       <HeadlineTile
-        label="Total, with events"
+        label="Total spent"
         value={formatMoney(totalMinor, user)}
-        caption={range ? describeRange(range, today) : 'All time'}
+        caption={joinFacts(range ? describeRange(range, today) : 'All time', 'Everyday and events')}
       />
       <StatRow>
         <StatTile label="Visits" value={formatInteger(visitCount)} />
