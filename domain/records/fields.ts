@@ -101,10 +101,13 @@ export function setDefault<Value>(field: Field<Value>, value: NoInfer<Value>): F
   return field.default(value);
 }
 
-export const id = defineString<string>(
-  'Must be a UUID',
-  (value) => UUID_PATTERN.test(value),
-  (value) => value.toLowerCase(),
+/** Whether `value` is a UUID in lower case, which `id` accepts unchanged. */
+export function isNormalizedId(value: unknown): boolean {
+  return typeof value === 'string' && UUID_PATTERN.test(value);
+}
+
+export const id = defineString<string>('Must be a UUID', isNormalizedId, (value) =>
+  value.toLowerCase(),
 );
 
 export const shortText = defineText(MAX_NAME_LENGTH);

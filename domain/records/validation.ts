@@ -1,7 +1,7 @@
 import { ValidationError } from 'yup';
 
 import { getOrInsert } from '../collections/maps';
-import type { Field, ValidationContext } from './fields';
+import { type Field, id as idField, isNormalizedId, type ValidationContext } from './fields';
 import { type FieldValues, type Row, TABLE_METADATA } from './schema';
 import type { TableName } from './tableNames';
 
@@ -74,6 +74,8 @@ export class RowParser {
 
   /** @throws RecordError that reports the schema's message under `name`. */
   parseField<Value>(name: string, schema: Field<Value>, value: unknown): Value {
+    // Every row has a new id, so the cache below would not spare yup for these.
+    if (Object.is(schema, idField) && isNormalizedId(value)) return value as Value;
     // No field holds an object, and yup mistakes some objects for its own references.
     if (typeof value === 'object' && value !== null) {
       throw new RecordError('invalid_field', { [name]: 'Must not be an object or an array' });

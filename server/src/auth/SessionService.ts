@@ -6,6 +6,7 @@ import { type Instant, toInstant } from '@waypurse/domain/calendar/instant';
 
 import { ApiError } from '../http/ApiError';
 import type { AppParts } from '../parts';
+import { GroupQueue } from '../records/GroupQueue';
 import {
   type Account,
   AccountDeletedError,
@@ -28,6 +29,16 @@ function createTokenError(kind: TokenKind): ApiError {
 }
 
 export class SessionService {
+  /** A session's concurrent requests share a lookup, which begins after they have all arrived. */
+  private readonly statusQueue = new GroupQueue<SessionKey, SessionStatus>({
+    runGroup: async (_groupKey, keys) => {
+      const status = await this.parts.store.sessions.getSessionStatus(keys[0] as SessionKey);
+      return keys.map(() => status);
+    },
+    getJobSize: () => 1,
+    maxGroupSize: Infinity,
+  });
+
   constructor(private readonly parts: Pick<AppParts, 'store' | 'tokenCodec' | 'clock'>) {}
 
   /** Returns undefined if the password has changed since `account` was read. */
@@ -85,7 +96,7 @@ export class SessionService {
   }
 
   private async getStatus(claims: TokenClaims): Promise<SessionStatus> {
-    const status = await this.parts.store.sessions.getSessionStatus(claims);
+    const status = await this.statusQueue.runJob(`${claims.userId}/${claims.sessionId}`, claims);
     const isExpired = Date.parse(claims.expiresAt) <= this.parts.clock.now();
     return status === 'active' && isExpired ? 'ended' : status;
   }

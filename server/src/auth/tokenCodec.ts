@@ -24,6 +24,7 @@ export interface TokenCodec {
 }
 
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKENS = 10_000;
 
 export async function createJwtCodec(secret: string): Promise<TokenCodec> {
   const key = await subtle.importKey(
@@ -33,12 +34,18 @@ export async function createJwtCodec(secret: string): Promise<TokenCodec> {
     false,
     ['sign', 'verify'],
   );
+  // A signature stays valid, and the caller checks the expiry and the session on every request.
+  const claimsByToken = new Map<string, TokenClaims>();
   return {
     encodeToken: (claims) =>
       new SignJWT({ ...claims }).setProtectedHeader({ alg: ALGORITHM }).sign(key),
     async decodeToken(token) {
+      if (claimsByToken.has(token)) return claimsByToken.get(token);
       try {
-        return (await jwtVerify<TokenClaims>(token, key, { algorithms: [ALGORITHM] })).payload;
+        const { payload } = await jwtVerify<TokenClaims>(token, key, { algorithms: [ALGORITHM] });
+        if (claimsByToken.size >= MAX_CACHED_TOKENS) claimsByToken.clear();
+        if (payload.kind === 'access') claimsByToken.set(token, payload);
+        return payload;
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined;
         throw error;
