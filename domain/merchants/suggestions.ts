@@ -1,8 +1,9 @@
 import { addDays, ALL_TIME, type Day } from '../calendar/day';
-import { memoizeByIdentity } from '../collections/maps';
+import { addToTotal, memoizeByIdentity } from '../collections/maps';
+import { listExpensesByMonth } from '../expenses/queries';
 import type { Ledger } from '../ledger/ledger';
 import { normalizeText } from '../text/text';
-import { listMerchants, type Merchant } from './merchants';
+import { findMerchant, groupByMerchant, listMerchants, type Merchant } from './merchants';
 
 const SUGGESTION_COUNT = 8;
 const USUAL_DAY_COUNT = 90;
@@ -13,16 +14,25 @@ export function listUsualMerchants(ledger: Ledger, today: Day): Merchant[] {
   return listMerchants(ledger, range).slice(0, SUGGESTION_COUNT);
 }
 
-const listAllMerchants = memoizeByIdentity((ledger: Ledger) => listMerchants(ledger, ALL_TIME));
+/** The keys of `listMerchants` for all time, in its order, without reading each expense. */
+const listMerchantKeys = memoizeByIdentity((ledger: Ledger): string[] => {
+  const countsByKey = new Map<string, number>();
+  for (const monthExpenses of listExpensesByMonth(ledger, ALL_TIME)) {
+    groupByMerchant(monthExpenses).forEach(({ length }, key) =>
+      addToTotal(countsByKey, key, length),
+    );
+  }
+  return [...countsByKey].sort((left, right) => right[1] - left[1]).map(([key]) => key);
+});
 
 /** The merchants whose name contains `text`: an exact match first, then those that start with it. */
 export function suggestMerchants(ledger: Ledger, text: string): Merchant[] {
   const query = normalizeText(text);
   if (query === '') return [];
-  const getRank = ({ key }: Merchant): number =>
-    Number(key === query) + Number(key.startsWith(query));
-  return listAllMerchants(ledger)
-    .filter((merchant) => merchant.key.includes(query))
+  const getRank = (key: string): number => Number(key === query) + Number(key.startsWith(query));
+  return listMerchantKeys(ledger)
+    .filter((key) => key.includes(query))
     .sort((left, right) => getRank(right) - getRank(left))
-    .slice(0, SUGGESTION_COUNT);
+    .slice(0, SUGGESTION_COUNT)
+    .flatMap((key) => findMerchant(ledger, key) ?? []);
 }
