@@ -1,10 +1,12 @@
 import type { Day } from '../calendar/day';
+import { divideAmount } from '../money/amount';
+import { DEFAULT_CURRENCY_CODE, getCurrency } from '../money/currency';
 import { forEachInSteps, type Steps } from '../collections/steps';
 import { findDateOrder } from './conventions/dateOrder';
 import { findDecimalMark } from './conventions/decimalMark';
 import type { Finding } from './conventions/finding';
 import { findSigns } from './conventions/signs';
-import { findNamedRole } from './csv/headerNames';
+import { findNamedRole, MINOR_UNIT_NAME, normalizeName } from './csv/headerNames';
 import { createCurrencyReader } from './currencies';
 import { createFeeReader } from './fees';
 import { readMovements } from './movements';
@@ -42,6 +44,10 @@ function hasKnownSides(
   return [debit, credit].some(
     (index) => index !== undefined && Boolean(roles?.[index] ?? findNamedRole(header[index] ?? '')),
   );
+}
+
+function convertToMajor(amount: number, currency = DEFAULT_CURRENCY_CODE): number {
+  return divideAmount(amount, 10 ** getCurrency(currency).digits);
 }
 
 /**
@@ -86,7 +92,9 @@ export function* readStatement(table: Table, layout: Layout = {}): Steps<Stateme
   const signs = yield* findSigns(movements, table.format);
   const signConvention = resolveConvention('signConvention', signs);
 
-  const readFee = createFeeReader(movements, table.header[columns.amount ?? -1] ?? '');
+  const amountName = table.header[columns.amount ?? columns.debit ?? -1] ?? '';
+  const hasMinorUnits = MINOR_UNIT_NAME.test(normalizeName(amountName));
+  const readFee = createFeeReader(movements, amountName);
   const readCurrencies = createCurrencyReader(table, columns);
   const rows: StatementRow[] = [];
   let currencyCandidates: readonly string[] = [];
@@ -106,7 +114,7 @@ export function* readStatement(table: Table, layout: Layout = {}): Steps<Stateme
     return rows.push({
       record,
       date: getDate(entry),
-      amount,
+      amount: hasMinorUnits ? convertToMajor(amount, currencies[0]) : amount,
       currency: currencies.length === 1 ? (currencies[0] ?? null) : null,
       text: readRowText(entry, columns, amount > 0),
     });

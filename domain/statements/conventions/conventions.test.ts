@@ -114,3 +114,12 @@ describe('the sign of spending', () => {
     expect(parseAmounts(lines)).toEqual([-2, -3, 3]);
   });
 });
+
+test('a row of type "Refund" among unsigned spending is money in', () => {
+  const lines = [
+    'Date,Type,Details,Amount',
+    '2026-03-14,Purchase,Kiosk,2.20',
+    '2026-03-15,Refund,Kiosk,1.00',
+  ];
+  expect(parseAmounts(lines, { signConvention: 'positive' })).toEqual([-2.2, 1]);
+});

@@ -1,6 +1,6 @@
 import { forEachInSteps, type Steps } from '../../collections/steps';
 import { type Direction, INCOME_WORDS, PURCHASE_WORDS, REFUND_WORDS } from '../cells/keywords';
-import { matchWithin, toWords } from '../cells/words';
+import { matchWhole, matchWithin, toWords } from '../cells/words';
 import type { Movement } from '../movements';
 import { SPENDING_SIGNS, type SpendingSign } from '../statement';
 import type { Table } from '../table';
@@ -12,6 +12,8 @@ const MONEY_IN_WORDS = [
   REFUND_WORDS,
   matchWithin('payment (received|thank), transfer from'),
 ];
+
+const MONEY_IN_TYPE = matchWhole('refund, income');
 
 export interface SignFinding extends Finding<SpendingSign> {
   /** Returns null if the file does not say which way the row's money moved. */
@@ -36,6 +38,14 @@ function toDirection(value: number): Direction {
 
 function applyConvention({ value }: Movement, convention: SpendingSign | undefined): Direction {
   return toDirection(convention === 'positive' ? -value : value);
+}
+
+/** In a list of spending without signs, a cell that says only "Refund" marks the exception. */
+function getUnsignedDirection(movement: Movement, convention: SpendingSign | undefined): Direction {
+  const isMoneyIn = movement.entry.record.cells.some((cell) =>
+    MONEY_IN_TYPE.test(cell.toLowerCase()),
+  );
+  return isMoneyIn ? 1 : applyConvention(movement, convention);
 }
 
 function* tallySigns(movements: readonly Movement[]): Steps<SignTally> {
@@ -141,6 +151,6 @@ export function* findSigns(
     value: convention ?? (tally.valueVote > 0 ? 'positive' : 'negative'),
     validValues: SPENDING_SIGNS,
     examples: convention ? [] : selectExamples(movements),
-    getDirection: applyConvention,
+    getDirection: tally.hasNegative ? applyConvention : getUnsignedDirection,
   };
 }

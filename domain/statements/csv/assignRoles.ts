@@ -2,7 +2,7 @@ import { ALL_TIME } from '../../calendar/day';
 import { compareStrings } from '../../text/text';
 import { readDate } from '../cells/dates';
 import { type ColumnIndexes, type ColumnRole, findRole } from '../table';
-import { inferMoneyColumns } from './inferMoneyColumns';
+import { inferMoneyColumns, pairSide } from './inferMoneyColumns';
 import type { ColumnProfile } from './profileColumns';
 
 type Profiles = readonly ColumnProfile[];
@@ -40,10 +40,12 @@ function assignMoneyRoles(profiles: Profiles): ColumnIndexes {
 
   if (debit !== undefined && credit !== undefined) return { debit, credit, ...extras };
   if (amount !== undefined) return { amount, ...extras };
-  if (debit !== undefined || credit !== undefined) return { debit, credit, ...extras };
-  const inferred = inferMoneyColumns(
-    numeric.filter(({ content, namedRole }) => content === 'number' && namedRole === null),
+
+  const unnamed = numeric.filter(
+    ({ content, namedRole }) => content === 'number' && namedRole === null,
   );
+  const side = numeric.find(({ index }) => index === (debit ?? credit));
+  const inferred = side ? pairSide(side, unnamed) : inferMoneyColumns(unnamed);
   return { ...inferred, fee: extras.fee, balance: extras.balance ?? inferred.balance };
 }
 

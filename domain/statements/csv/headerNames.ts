@@ -48,10 +48,12 @@ const ROLE_NAMES: readonly [ColumnRole, RegExp][] = [
 export const SECONDARY_NAME =
   matchWithin(`value, valuta\\w*, wertstellung, valeur, valor, rente\\w+, post,
   posted, posting, completed, finished, clearing, settle\\w+, ksiegowania, statement, due, net, tax,
-  vat, group, reference, extended`);
+  vat, group, reference, extended, round ?ups?, cash ?back, rewards?, tips?, discount, interest`);
 export const FOREIGN_NAME = matchWithin(`local, foreign, original\\w*, target, currency amount,
   fremdwae?hrung\\w*, valutabelopp?`);
 export const PRIMARY_NAME = matchWithin('billing, billed');
+
+export const MINOR_UNIT_NAME = matchWithin('cents?, pence, minor');
 
 function isCurrencyWord(word: string): boolean {
   return findCurrencies(word).length > 0;

@@ -43,19 +43,42 @@ function isLikelyAmount(column: NumberColumn, other: NumberColumn): boolean {
   return hints.filter(Boolean).length >= 2;
 }
 
+/** Cheque and account numbers have no sign or decimals. */
+function isFormatted({ cells }: ColumnProfile): boolean {
+  return cells.some((cell) => /[-.,(]/.test(cell));
+}
+
+/** Whether no row has a value in both columns. */
+function areExclusive(left: NumberColumn, right: NumberColumn): boolean {
+  return left.values.every((value, index) => value === 0 || right.values[index] === 0);
+}
+
+/**
+ * Pairs a named debit or credit column with one whose name has no fixed side, such as "Payments".
+ * Returns no role if that would be a guess.
+ */
+export function pairSide(side: ColumnProfile, profiles: readonly ColumnProfile[]): ColumnIndexes {
+  const candidates = profiles.filter((profile) =>
+    areExclusive(toNumberColumn(side), toNumberColumn(profile)),
+  );
+  const formatted = candidates.filter(isFormatted);
+  if (candidates.length > 0 && formatted.length !== 1) return {};
+  const otherIndex = formatted[0]?.index;
+  return side.namedRole === 'debit'
+    ? { debit: side.index, credit: otherIndex }
+    : { debit: otherIndex, credit: side.index };
+}
+
 /** Finds the money among unnamed number columns. Returns no role if that would be a guess. */
 export function inferMoneyColumns(profiles: readonly ColumnProfile[]): ColumnIndexes {
-  // Cheque and account numbers have no sign or decimals.
-  const formatted = profiles.filter(({ cells }) => cells.some((cell) => /[-.,(]/.test(cell)));
+  const formatted = profiles.filter(isFormatted);
   const columns = (formatted.length > 0 ? formatted : profiles).map(toNumberColumn);
   if (columns.length <= 1) return { amount: columns[0]?.index };
 
   const pairs = columns.flatMap((left) =>
     columns.filter((right) => right !== left).map((right) => [left, right] as const),
   );
-  const sides = pairs.find(([left, right]) =>
-    left.values.every((value, index) => value === 0 || right.values[index] === 0),
-  );
+  const sides = pairs.find(([left, right]) => areExclusive(left, right));
   if (sides) {
     // Such signs mark two amount columns, such as one for each currency, not a debit and a credit.
     if (sides.some(hasBothSigns) || sides.every(isSigned)) return {};
