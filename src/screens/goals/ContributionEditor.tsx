@@ -37,7 +37,7 @@ export function ContributionEditor(props: ContributionEditorProps): ReactNode {
   const { form, sheetProps } = useRecordEditor('contributions', props, {
     noun: isWithdrawal ? 'withdrawal' : 'contribution',
     getName: ({ amountMinor }) =>
-      joinFacts(goal?.name, amountMinor !== null && formatMoney(amountMinor, user)),
+      joinFacts(goal?.name, amountMinor !== null && formatMoney(Math.abs(amountMinor), user)),
     defaults: { date: today },
     getExtraValues: ({ amountMinor }) => ({
       isWithdrawal,

@@ -131,6 +131,14 @@ describeOnBothStores('single writes', {}, (api) => {
       expect(reply).toMatchObject(matchError(400, 'invalid_field', 'reading'));
     });
 
+    test('a withdrawal of more than is saved is refused', async () => {
+      const { goalId } = await api.account.createRow('contributions', { amountMinor: 100 });
+      const withdrawal = { goalId, date: '2026-04-01', amountMinor: -60 };
+      expect((await api.account.send('POST', '/contributions', withdrawal)).status).toBe(200);
+      const reply = await api.account.send('POST', '/contributions', withdrawal);
+      expect(reply).toMatchObject(matchError(400, 'invalid_field', 'amountMinor'));
+    });
+
     test('a contribution that reaches the target completes the goal', async () => {
       const goal = await api.account.createRow('savings-goals', { targetMinor: 300 });
       await api.account.createRow('contributions', { goalId: goal.id, amountMinor: 100 });
