@@ -80,3 +80,8 @@ export function listCategoriesWithoutLimit(ledger: Ledger, month: Month): Catego
   const budgetedIds = new Set(budgets.map((budget) => budget.categoryId));
   return listCategories(ledger).filter((category) => !budgetedIds.has(category.id));
 }
+
+/** With `summary.total.spentMinor`, it adds up to the month's everyday spending. */
+export function getUnbudgetedTotal(summary: BudgetSummary): number {
+  return sumAmounts(summary.unbudgetedLines, ({ spentMinor }) => spentMinor);
+}

@@ -43,8 +43,8 @@ test('there are at most three recommendations', () => {
   expect(listKinds({ 'savings-goals': [goal, goal, goal, goal] })).toHaveLength(3);
 });
 
-test('a day with nothing to attend to is quiet', () => {
-  expect(buildBriefing({ expenses: [{}] }).isQuiet).toBe(true);
+test('a day with nothing due and no warning has no alerts', () => {
+  expect(buildBriefing({ expenses: [{}] }).hasNoAlerts).toBe(true);
 });
 
 test.each([
@@ -53,6 +53,6 @@ test.each([
   ['an overdue reminder', { reminders: [{ dueAt: '2026-06-09T08:00:00.000Z' }] }],
   ['a cost due this week', { reminders: [{ expectedAmountMinor: 500 }] }],
   ['more spending than income', { incomes: [{ date: TODAY, amountMinor: 1 }] }],
-])('a day with %s is not quiet', (_name, values) => {
-  expect(buildBriefing({ expenses: [{}], ...values }).isQuiet).toBe(false);
+])('a day with %s has an alert', (_name, values) => {
+  expect(buildBriefing({ expenses: [{}], ...values }).hasNoAlerts).toBe(false);
 });

@@ -17,10 +17,10 @@ export interface Briefing {
   /** At most three, each on a subject that nothing else in the briefing covers. */
   recommendations: Recommendation[];
   /** The account has expenses, and no budget, reminder or shortfall needs attention. */
-  isQuiet: boolean;
+  hasNoAlerts: boolean;
 }
 
-function hasReminderNews(ledger: Ledger, today: Day): boolean {
+function hasReminderAlerts(ledger: Ledger, today: Day): boolean {
   const { overdue, approaching } = getReminderAlerts(ledger, today);
   return overdue.length + approaching.length + listCostsDueSoon(ledger, today).length > 0;
 }
@@ -65,11 +65,11 @@ export function getBriefing(ledger: Ledger, today: Day): Briefing {
   );
 
   const recommendations = selectRecommendations(listRecommendations(ledger, today), coveredIds);
-  const isQuiet =
+  const hasNoAlerts =
     hasAnyExpense(ledger) &&
     warnings.length === 0 &&
-    !hasReminderNews(ledger, today) &&
+    !hasReminderAlerts(ledger, today) &&
     !hasShortfall(ledger, today) &&
     recommendations.every(({ kind }) => kind !== 'document_expiry');
-  return { warnings, recommendations, isQuiet };
+  return { warnings, recommendations, hasNoAlerts };
 }

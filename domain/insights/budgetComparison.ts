@@ -1,5 +1,5 @@
 import { type BudgetProgress, getBudgetProgress } from '../budgets/state';
-import { type BudgetLine, type BudgetSummary, getBudgetSummary } from '../budgets/summary';
+import { type BudgetLine, getBudgetSummary } from '../budgets/summary';
 import { listCategories } from '../categories/queries';
 import { groupBy } from '../collections/maps';
 import { type Ledger, listRows } from '../ledger/ledger';
@@ -11,11 +11,6 @@ export interface BudgetComparison {
   /** The categories that have a limit in any of the months, in category order. */
   lines: (BudgetProgress & { category: Category })[];
   total: BudgetProgress;
-}
-
-/** With `summary.total.spentMinor`, it adds up to the month's everyday spending. */
-export function getUnbudgetedTotal(summary: BudgetSummary): number {
-  return sumAmounts(summary.unbudgetedLines, ({ spentMinor }) => spentMinor);
 }
 
 /** Limits against everyday spending. A category's month counts only if it has a limit. */

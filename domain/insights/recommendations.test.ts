@@ -22,7 +22,7 @@ describe('a dismissed recommendation', () => {
   const [recommendation] = listRecommendations(ledger, TODAY);
   const dismissed = applyChanges(ledger, buildDismissal(recommendation, '2026-06'));
 
-  test('stays away for the rest of the month', () => {
+  test('stays hidden for the rest of the month', () => {
     expect(listRecommendations(dismissed, '2026-06-30')).toEqual([]);
   });
 

@@ -5,11 +5,11 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { useDevice } from '@/device/DeviceContext';
 import type { KeyValueStorage } from '@/device/storage';
 
-export type Appearance = 'light' | 'dark' | 'system';
+export type ThemePreference = 'light' | 'dark' | 'system';
 
 const getAppearanceStore = memoizeByIdentity((storage: KeyValueStorage) =>
   createStore(
-    persist((): { appearance: Appearance } => ({ appearance: 'system' }), {
+    persist((): { appearance: ThemePreference } => ({ appearance: 'system' }), {
       name: 'appearance',
       version: 1,
       storage: createJSONStorage(() => ({
@@ -23,8 +23,8 @@ const getAppearanceStore = memoizeByIdentity((storage: KeyValueStorage) =>
 
 /** A choice of the phone, not of an account, so that it holds on the sign-in screen too. */
 export function useAppearance(): [
-  appearance: Appearance,
-  setAppearance: (value: Appearance) => void,
+  appearance: ThemePreference,
+  setAppearance: (value: ThemePreference) => void,
 ] {
   const store = getAppearanceStore(useDevice().storage);
   const { appearance } = useStore(store);

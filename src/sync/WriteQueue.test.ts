@@ -42,7 +42,7 @@ test('a confirmed entry that a crash left on disk is dropped', async () => {
   expect(listIds(await openQueue(['a']))).toEqual(['b']);
 });
 
-test('a damaged entry is reported, not dropped in silence', async () => {
+test('a damaged entry is reported, not silently dropped', async () => {
   await (await openQueue()).appendEntries([buildEntry('a')]);
   const [key] = disk.values.keys();
   disk.values.set(key, 'damaged');

@@ -102,7 +102,7 @@ test('a recommendation fills in the missing reminder', async ({ page, phone, acc
   await expect(page.getByText('Streamly has no reminder')).toBeHidden();
 });
 
-test('a dismissed recommendation stays away after a restart', async ({ page, phone }) => {
+test('a dismissed recommendation stays hidden after a restart', async ({ page, phone }) => {
   await phone.pressButton('Dismiss: Streamly has no reminder');
   await expect(page.getByText('Hidden for this month').first()).toBeVisible();
 

@@ -1,5 +1,6 @@
 import type { BrowserPhone } from './support/BrowserPhone';
 import { expect, test } from './support/fixtures';
+import { pickDay } from './support/pickDay';
 
 const NOW = Date.parse('2026-03-05T12:00:00Z');
 const RENT = {
@@ -20,12 +21,6 @@ async function openReminders(phone: BrowserPhone, account, reminders = []) {
   await phone.pressButton('Reminders');
 }
 
-async function pickDay(phone: BrowserPhone, label: string, day: string) {
-  await phone.pressButton(new RegExp(`^${label}`));
-  await phone.page.locator('input[type=date]').fill(day);
-  await phone.pressButton('Done');
-}
-
 test('acceptance check 8: a monthly bill due 5 March, marked done, is next due 5 April', async ({
   page,
   phone,
@@ -34,7 +29,7 @@ test('acceptance check 8: a monthly bill due 5 March, marked done, is next due 5
   await openReminders(phone, account);
   await phone.pressButton('Add reminder');
   await phone.fillField('Title', 'Water');
-  await pickDay(phone, 'Due date', '2026-03-05');
+  await pickDay(page, 'Due date', '2026-03-05');
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await phone.pressButton('Save');
   await phone.pressButton('Allow');

@@ -1,4 +1,5 @@
-import { generateCredentials, TestAccount } from '../support/TestAccount';
+import { generateCredentials } from '../support/credentials';
+import { TestAccount } from '../support/TestAccount';
 import { expect, test } from './support/fixtures';
 
 test('an account made on one phone signs in on another', async ({

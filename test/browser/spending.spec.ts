@@ -1,4 +1,4 @@
-import { generateCredentials } from '../support/TestAccount';
+import { generateCredentials } from '../support/credentials';
 import type { BrowserPhone } from './support/BrowserPhone';
 import { expect, test } from './support/fixtures';
 

@@ -10,7 +10,7 @@ import { createBackupZip, readBackupZip } from '../support/backup';
 import { buildLedger } from '../support/ledger';
 import { TestAccount } from '../support/TestAccount';
 import { setUpPhones } from '../sync/setUpPhones';
-import { TestPhone } from '../sync/TestPhone';
+import { SyncPhone } from '../sync/SyncPhone';
 import { startUploads } from './startUploads';
 
 const context = setUpPhones();
@@ -19,7 +19,7 @@ const ignoreProgress = () => {};
 /** Restores `zip` into a new account, and returns that once the server has all of it. */
 async function restoreIntoNewAccount(zip, currency = 'GBP') {
   const account = await TestAccount.signUp(context.server.url, currency);
-  const phone = new TestPhone(createHttpTransport(context.server.url));
+  const phone = new SyncPhone(createHttpTransport(context.server.url));
   await phone.session.signIn(account.credentials);
   const uploads = startUploads(phone);
   await restoreBackup(uploads, await readBackupZip(zip), ignoreProgress);

@@ -15,7 +15,7 @@ import { Uploader } from '@/files/Uploader';
 
 import { createTestDatabase } from '../server/testDatabase';
 import { createMemoryFiles } from '../support/memoryFiles';
-import { TestPhone } from '../sync/TestPhone';
+import { SyncPhone } from '../sync/SyncPhone';
 import { addSampleRecords, queueFile } from './sampleRecords';
 import { CREDENTIALS, startSampleServer } from './sampleServer';
 
@@ -46,7 +46,7 @@ async function createSample() {
   mkdirSync(outputDirectory);
   const database = await createTestDatabase();
   const server = await startSampleServer(database.url);
-  const phone = new TestPhone(createHttpTransport(server.url));
+  const phone = new SyncPhone(createHttpTransport(server.url));
   await phone.session.signUp({ ...CREDENTIALS, currency: 'GBP' });
   await phone.sync();
 

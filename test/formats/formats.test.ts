@@ -10,7 +10,7 @@ import { createTestDatabase } from '../server/testDatabase';
 import { readBackupZip } from '../support/backup';
 import { MemorySecrets, MemoryStorage } from '../support/memoryDevice';
 import { createMemoryFiles } from '../support/memoryFiles';
-import { TestPhone } from '../sync/TestPhone';
+import { SyncPhone } from '../sync/SyncPhone';
 import { CREDENTIALS, FILE_CONTENT, startSampleServer } from './sampleServer';
 
 const SAMPLES_DIRECTORY = join(__dirname, 'samples');
@@ -57,7 +57,7 @@ describe.each(readdirSync(SAMPLES_DIRECTORY))('what format %s stored', (sampleNa
     database = await createTestDatabase();
     await database.runQuery(readSample('database.sql').toString());
     server = await startSampleServer(database.url);
-    phone = new TestPhone(createHttpTransport(server.url));
+    phone = new SyncPhone(createHttpTransport(server.url));
   });
 
   afterEach(async () => {

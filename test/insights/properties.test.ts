@@ -1,10 +1,10 @@
-import { getBudgetSummary } from '@waypurse/domain/budgets/summary';
+import { getBudgetSummary, getUnbudgetedTotal } from '@waypurse/domain/budgets/summary';
 import { addMonths, getMonthOfDay, getMonthRange } from '@waypurse/domain/calendar/month';
 import { filterExpenses } from '@waypurse/domain/expenses/filters';
 import { getSpendingTotals, getTotalsByMonth } from '@waypurse/domain/expenses/totals';
 import { getLeftToSpend } from '@waypurse/domain/incomes/leftToSpend';
 import { getBriefing } from '@waypurse/domain/insights/briefing';
-import { compareBudgets, getUnbudgetedTotal } from '@waypurse/domain/insights/budgetComparison';
+import { compareBudgets } from '@waypurse/domain/insights/budgetComparison';
 import { listCategoryShares } from '@waypurse/domain/insights/categoryShares';
 import { getForecast } from '@waypurse/domain/insights/forecast';
 import { getHealthScore } from '@waypurse/domain/insights/healthScore';

@@ -38,7 +38,7 @@ test('a failed save is shown, and keeps what was typed', async () => {
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4.20');
 });
 
-test('the keypad gives way to the system keyboard, and returns when that hides', async () => {
+test('the keypad hides for the system keyboard, and returns when that hides', async () => {
   await openNewExpense();
 
   fireEvent(screen.getByLabelText('Merchant'), 'focus');

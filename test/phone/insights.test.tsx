@@ -12,7 +12,7 @@ async function signInWithExpenses() {
   return phone;
 }
 
-test('Home says that a quiet day is quiet', async () => {
+test('Home says so when the briefing has no alerts', async () => {
   await signInWithExpenses();
 
   expect(await screen.findByText('Nothing needs you today')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { generateCredentials } from '../support/TestAccount';
+import { generateCredentials } from '../support/credentials';
 import { createFixtures } from './support/fixtures';
 
 test('signing up opens an empty Home', async () => {

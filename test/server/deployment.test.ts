@@ -10,10 +10,11 @@ import { migrateDatabase } from '@waypurse/server/src/postgres/migrateDatabase';
 import { generate as generateCertificate } from 'selfsigned';
 import { SMTPServer } from 'smtp-server';
 
+import { generateCredentials } from '../support/credentials';
 import { ApiClient } from './ApiClient';
 import { SAMPLE_VALUES } from './sampleRows';
 import { createEnvironment, ServerProcess } from './ServerProcess';
-import { generateCredentials, TestAccount } from './TestAccount';
+import { SessionClient } from './SessionClient';
 import { createTestDatabase } from './testDatabase';
 import { extractResetCode } from './testParts';
 
@@ -98,7 +99,7 @@ test('the server does not start without a certificate or a TLS proxy', async () 
 
 test('a code that is mailed through SMTP resets the password', async () => {
   const smtp = await startSmtpServer();
-  const account = await TestAccount.signUp((await startProcess({ SMTP_URL: smtp.url })).url);
+  const account = await SessionClient.signUp((await startProcess({ SMTP_URL: smtp.url })).url);
   const { email } = account.credentials;
 
   await account.fetchBody('POST', '/auth/reset', { email });
@@ -123,14 +124,14 @@ test('concurrent migrations apply each step once', async () => {
 
 test('two processes that start at once on an empty database serve the same account', async () => {
   const [first, second] = await Promise.all([startProcess(), startProcess()]);
-  const account = await TestAccount.signUp(first.url);
+  const account = await SessionClient.signUp(first.url);
   const expense = await account.createRow('expenses');
   expect(await account.connectTo(second.url).findRow('expenses', expense.id)).toEqual(expense);
 });
 
 test('SIGTERM lets a request in flight finish before the process exits', async () => {
   const server = await startProcess();
-  const { accessToken } = await TestAccount.signUp(server.url);
+  const { accessToken } = await SessionClient.signUp(server.url);
   const slowRequest = request(`${server.url}/expenses`, {
     method: 'POST',
     headers: {

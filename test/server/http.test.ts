@@ -3,7 +3,7 @@ import { pino } from 'pino';
 import { ApiClient } from './ApiClient';
 import { matchError } from './contract/describeOnBothStores';
 import { startInMemoryServer } from './inMemoryServer';
-import { TestAccount } from './TestAccount';
+import { SessionClient } from './SessionClient';
 
 const PREVIEW_ORIGIN = 'http://localhost:8081';
 
@@ -12,7 +12,7 @@ afterEach(() => server.close());
 
 async function startWithAccount(options = {}) {
   server = await startInMemoryServer(options);
-  return TestAccount.signUp(server.url);
+  return SessionClient.signUp(server.url);
 }
 
 function sendPreflight(origin) {

@@ -4,7 +4,7 @@ import { pino } from 'pino';
 
 import { startPostgresServer } from './postgresServer';
 import { buildWrite } from './sampleRows';
-import { TestAccount } from './TestAccount';
+import { SessionClient } from './SessionClient';
 import { extractResetCode } from './testParts';
 
 const logLines = [];
@@ -16,7 +16,7 @@ beforeAll(async () => {
   server = await startPostgresServer({ passwordHasher: argon2PasswordHasher, logger });
 });
 beforeEach(async () => {
-  account = await TestAccount.signUp(server.url);
+  account = await SessionClient.signUp(server.url);
 });
 afterAll(() => server.close());
 

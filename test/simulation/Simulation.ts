@@ -8,9 +8,9 @@ import { createAccountApi, createAuthApi, createSyncApi } from '@/api/httpBacken
 import { readSession } from '@/auth/storedSession';
 import { pullChanges } from '@/sync/pull';
 
+import { generateCredentials } from '../support/credentials';
 import { nodeCryptography } from '../support/memoryDevice';
-import { createCredentials } from '../sync/setUpPhones';
-import { TestPhone } from '../sync/TestPhone';
+import { SyncPhone } from '../sync/SyncPhone';
 import { FaultyNetwork } from './FaultyNetwork';
 import { SeededRandom } from './SeededRandom';
 import { drawChanges } from './userActions';
@@ -38,7 +38,7 @@ export class Simulation {
   /** The server's ledger after each batch that it applied. */
   readonly serverLedgers = [];
   readonly phones = [];
-  private readonly credentials = createCredentials();
+  private readonly credentials = generateCredentials();
   private readonly crashedPhones = new Set();
   private readonly random;
   private readonly network;
@@ -85,7 +85,7 @@ export class Simulation {
     };
 
     for (let index = 0; index < PHONE_COUNT; index++) {
-      const phone = new TestPhone(sendAndObserve, () => clock.now());
+      const phone = new SyncPhone(sendAndObserve, () => clock.now());
       phone.device.cryptography = { ...nodeCryptography, createId: () => this.random.drawId() };
       phone.clockOffsetMs = this.random.drawInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS);
       phone.intercept = ({ url }, forward) => {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getLocalDay } from '@waypurse/domain/calendar/day';
 import { advanceInstant, toInstant } from '@waypurse/domain/calendar/instant';
 import { getCalendarMonth } from '@waypurse/domain/calendar/month';
@@ -12,11 +10,8 @@ import type { Credentials } from '@/api/backend';
 import { createAuthApi, createSyncApi } from '@/api/httpBackend';
 import { createHttpTransport, type Transport } from '@/api/transport';
 
+import { generateCredentials } from './credentials';
 import { buildRow, REQUIRED_VALUES } from './ledger';
-
-export function generateCredentials(): Credentials {
-  return { email: `${randomUUID().slice(0, 8)}@account.invalid`, password: randomUUID() };
-}
 
 /** As `buildRow`, but `date` defaults to today and `month` to this month. */
 function buildCurrentRow(table: TableName, values: object) {

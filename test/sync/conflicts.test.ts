@@ -55,7 +55,7 @@ test('an older offline edit does not overwrite a newer one', async () => {
   expect(phone.listRows('expenses')).toMatchObject([{ note: 'newer' }]);
 });
 
-test('an expense deleted on another phone goes', async () => {
+test('an expense deleted on another phone is removed', async () => {
   const { phone, otherPhone } = context;
   await otherPhone.commit(deleteRow('expenses', await addSharedExpense(context)));
   await otherPhone.sync();

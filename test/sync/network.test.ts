@@ -61,7 +61,7 @@ test.each([408, 429, 500, 503])('a %i keeps the entry queued', async (status) =>
   expect(phone.listRows('expenses')).toHaveLength(1);
 });
 
-test('a hotel’s login page keeps the entry queued', async () => {
+test('a captive portal’s page keeps the entry queued', async () => {
   const { phone } = context;
   phone.intercept = async () => ({ status: 200, data: '<html>Sign in to Wi-Fi</html>' });
   await phone.addRow('expenses');
@@ -89,7 +89,7 @@ describe('a refused entry', () => {
     await phone.sync();
   });
 
-  test('is undone, and does not hold up the next', () => {
+  test('is undone, and does not block the next', () => {
     expect(context.phone.listRows('expenses')).toMatchObject([{ note: 'accepted' }]);
   });
 
@@ -103,7 +103,7 @@ describe('a refused entry', () => {
     ]);
   });
 
-  test('goes when it is dismissed', async () => {
+  test('is removed when it is dismissed', async () => {
     const { phone } = context;
     await phone.account.store.dismissEntry(phone.entries[0]);
     await phone.restart();

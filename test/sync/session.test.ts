@@ -1,7 +1,8 @@
 import { createAccountApi, createSyncApi } from '@/api/httpBackend';
 import { writeLock } from '@/auth/storedLock';
 
-import { createCredentials, setUpPhones } from './setUpPhones';
+import { generateCredentials } from '../support/credentials';
+import { setUpPhones } from './setUpPhones';
 
 const context = setUpPhones();
 const HOUR_MS = 3_600_000;
@@ -56,7 +57,7 @@ test('an offline expense survives a restart and an expired session, and arrives 
 test('one user’s queue is never sent as the next user', async () => {
   const { phone } = context;
   await expireWithQueuedExpense(context);
-  await phone.session.signUp({ ...createCredentials(), currency: 'GBP' });
+  await phone.session.signUp({ ...generateCredentials(), currency: 'GBP' });
   await phone.sync();
   expect(phone.listRows('expenses')).toEqual([]);
 });
@@ -99,7 +100,7 @@ test('a keychain that cannot be read means try later, not signed out', async () 
 
 test('a sign-in whose reply is late does not replace the account that opened meanwhile', async () => {
   const { phone, credentials } = context;
-  const newCredentials = createCredentials();
+  const newCredentials = generateCredentials();
   await phone.session.signOut();
   phone.intercept = async (request, forward) => {
     if (request.url === '/auth/login') {

@@ -1,13 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { createHttpTransport } from '@/api/transport';
 
 import { startInMemoryServer } from '../server/inMemoryServer';
-import { TestPhone } from './TestPhone';
-
-export function createCredentials() {
-  return { email: `${randomUUID()}@sync.invalid`, password: randomUUID() };
-}
+import { generateCredentials } from '../support/credentials';
+import { SyncPhone } from './SyncPhone';
 
 /** Gives each test a new account on a running server, signed in on `phone` and `otherPhone`. */
 export function setUpPhones() {
@@ -26,9 +21,9 @@ export function setUpPhones() {
 
   beforeEach(async () => {
     const send = createHttpTransport(context.server.url);
-    context.credentials = createCredentials();
-    context.phone = new TestPhone(send);
-    context.otherPhone = new TestPhone(send);
+    context.credentials = generateCredentials();
+    context.phone = new SyncPhone(send);
+    context.otherPhone = new SyncPhone(send);
     await context.phone.session.signUp({ ...context.credentials, currency: 'GBP' });
     await context.otherPhone.session.signIn(context.credentials);
     await Promise.all([context.phone.sync(), context.otherPhone.sync()]);

@@ -18,7 +18,7 @@ function addHistory(phone, dayCount) {
 }
 
 test.each([1, 2, 3, 4, 5])(
-  'a crash after storage write %i of a save strands nothing',
+  'a crash after storage write %i of a save leaves no row unsynced',
   async (writeCount) => {
     const { phone } = context;
     phone.device.storage.failAfterWrites(writeCount);

@@ -1,5 +1,6 @@
 /** Blank text is never a parse error. Whether a field may be blank is a rule of its table. */
 import type { MoneyUnit } from '@waypurse/domain/money/amount';
+import { parseRate } from '@waypurse/domain/money/exchange';
 import { formatPlainAmount } from '@waypurse/domain/money/format';
 import { parseAmount } from '@waypurse/domain/money/parse';
 import { trimToNull } from '@waypurse/domain/text/text';
@@ -27,6 +28,15 @@ export const integerCodec: TextCodec<number | null> = {
     return GROUPED_INTEGER_PATTERN.test(trimmedText)
       ? { value: Number(trimmedText.replace(/\D/g, '')) }
       : { value: null, error: 'Enter a whole number' };
+  },
+};
+
+export const rateCodec: TextCodec<string | null> = {
+  format: (rate) => rate ?? '',
+  parse(text) {
+    if (text.trim() === '') return { value: null };
+    const { rate = null, error } = parseRate(text);
+    return { value: rate, error };
   },
 };
 

@@ -1,15 +1,14 @@
 import { groupExpensesByDay } from '@waypurse/domain/expenses/grouping';
 import type { Expense } from '@waypurse/domain/records/schema';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 
 import { PanelList, type PanelListProps } from '@/components/layout/PanelList';
 import type { PanelScreenProps } from '@/components/layout/PanelScreen';
+import { usePageLimit } from '@/components/layout/usePageLimit';
 
 import { ExpenseRow } from './ExpenseRow';
 import { DayHeading } from './list/DayHeading';
 import { GroupedExpense } from './list/GroupedExpense';
-
-const PAGE_SIZE = 100;
 
 interface ExpenseListProps
   extends PanelScreenProps, Pick<PanelListProps<never>, 'empty' | 'footer'> {
@@ -25,9 +24,8 @@ export function ExpenseList({
   Row = ExpenseRow,
   ...screen
 }: ExpenseListProps): ReactNode {
-  // FlashList lays out every item that it is given, so it is given one more page at a time.
-  const [expenseCount, setExpenseCount] = useState(PAGE_SIZE);
-  const items = groupExpensesByDay(expenses, expenseCount).flatMap((group) => [
+  const [limit, extendLimit] = usePageLimit();
+  const items = groupExpensesByDay(expenses, limit).flatMap((group) => [
     { group, expense: null },
     ...group.expenses.map((expense) => ({ group, expense })),
   ]);
@@ -51,9 +49,7 @@ export function ExpenseList({
           <DayHeading day={group.day} totalMinor={group.totalMinor} />
         )
       }
-      onEndReached={() => {
-        if (expenseCount < expenses.length) setExpenseCount(items.length + PAGE_SIZE);
-      }}
+      onEndReached={() => extendLimit(items.length)}
     />
   );
 }

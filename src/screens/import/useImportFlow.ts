@@ -1,4 +1,3 @@
-import type { Steps } from '@waypurse/domain/collections/steps';
 import { buildImportChanges } from '@waypurse/domain/imports/changes';
 import {
   type ImportChoices,
@@ -19,7 +18,7 @@ import { useToday } from '@/data/clock';
 import { useCommitJob, useLedger } from '@/data/ledger';
 import { useDevice } from '@/device/DeviceContext';
 import type { PickedFile } from '@/device/files';
-import { yieldIfBusy } from '@/sync/scheduling';
+import { runInSlices } from '@/sync/scheduling';
 
 const EXPORT_ACCOUNT_NAME = 'Waypurse export';
 
@@ -47,14 +46,6 @@ export interface ImportFlow {
   changeAccount(draft: ImportDraft): void;
   saveDraft(draft: ImportDraft, plan: ImportPlan): void;
   restartFlow(): void;
-}
-
-async function runInSlices<Result>(steps: Steps<Result>): Promise<Result> {
-  for (;;) {
-    await yieldIfBusy();
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
 }
 
 async function readFile(file: PickedFile): Promise<StatementFile> {

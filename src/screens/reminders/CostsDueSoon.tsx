@@ -1,14 +1,13 @@
 import { formatMoney } from '@waypurse/domain/money/format';
 import { listCostsDueSoon, SOON_DAY_COUNT } from '@waypurse/domain/reminders/briefing';
 import { sumCostsDue } from '@waypurse/domain/reminders/costs';
-import { getDueDay } from '@waypurse/domain/reminders/due';
 import type { ReactNode } from 'react';
 
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 
+import { CostDueRow } from './CostDueRow';
 import { BriefingSection } from './list/BriefingSection';
-import { ReminderRow } from './ReminderRow';
 
 export function CostsDueSoon(): ReactNode {
   const ledger = useLedger();
@@ -20,13 +19,7 @@ export function CostsDueSoon(): ReactNode {
       title={`Due in the next ${SOON_DAY_COUNT} days`}
       caption={`${formatMoney(sumCostsDue(costs), user)} in all`}
       items={costs}
-      renderItem={({ reminder, day }) => (
-        <ReminderRow
-          key={reminder.id + day}
-          reminder={reminder}
-          laterDay={day === getDueDay(ledger, reminder, today) ? undefined : day}
-        />
-      )}
+      renderItem={(cost) => <CostDueRow key={cost.reminder.id + cost.day} cost={cost} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import type { Option } from '@/components/controls/option';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { PanelScreen } from '@/components/layout/PanelScreen';
 import { Section } from '@/components/layout/Section';
-import { type Appearance, useAppearance } from '@/data/appearance';
+import { type ThemePreference, useAppearance } from '@/data/appearance';
 
 import { AccountSection } from './parts/AccountSection';
 import { DataSection } from './parts/DataSection';
@@ -13,7 +13,7 @@ import { NotificationSection } from './parts/NotificationSection';
 import { ProfileCard } from './parts/ProfileCard';
 import { SecuritySection } from './parts/SecuritySection';
 
-const APPEARANCE_OPTIONS: Option<Appearance>[] = [
+const APPEARANCE_OPTIONS: Option<ThemePreference>[] = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
   { value: 'system', label: 'System' },

@@ -2,7 +2,7 @@ import type { CostType } from '@waypurse/domain/vehicles/costs';
 
 import { type Appearance, listAppearanceOptions } from '@/components/appearance';
 
-export const COST_TYPES: Record<CostType, Appearance> = {
+export const COST_APPEARANCES: Record<CostType, Appearance> = {
   fuel: { label: 'Fuel', icon: 'gas-station', hue: 'orange' },
   parking: { label: 'Parking', icon: 'parking', hue: 'blue' },
   service: { label: 'Service', icon: 'car-wrench', hue: 'teal' },
@@ -13,4 +13,4 @@ export const COST_TYPES: Record<CostType, Appearance> = {
   other: { label: 'Other', icon: 'dots-horizontal', hue: 'slate' },
 };
 
-export const COST_TYPE_OPTIONS = listAppearanceOptions(COST_TYPES);
+export const COST_TYPE_OPTIONS = listAppearanceOptions(COST_APPEARANCES);

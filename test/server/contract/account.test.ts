@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '@waypurse/domain/calendar/day';
 
-import { TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import { describeOnBothStores, matchError } from './describeOnBothStores';
 
 const NEW_PASSWORD = 'a brand new password';
@@ -58,7 +58,7 @@ describeOnBothStores('the account', {}, (api) => {
     await deleteAccount();
 
     const session = await api.guest.fetchBody('POST', '/auth/signup', credentials);
-    const newAccount = new TestAccount(api.server.url, credentials, session);
+    const newAccount = new SessionClient(api.server.url, credentials, session);
     expect((await newAccount.pullTable('expenses')).rows).toEqual([]);
   });
 

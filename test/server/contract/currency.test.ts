@@ -3,7 +3,7 @@ import { TABLE_METADATA } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES } from '@waypurse/domain/records/tableNames';
 
 import { buildWrite, SAMPLE_VALUES } from '../sampleRows';
-import { TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import { describeOnBothStores, matchError } from './describeOnBothStores';
 
 const MONEY_TABLES = TABLE_NAMES.filter((table) => TABLE_METADATA[table].moneyFields.length > 0);
@@ -52,12 +52,12 @@ describeOnBothStores('a currency change', {}, (api) => {
 
   test('leaves other accounts unchanged', async () => {
     const expense = await api.account.createRow('expenses');
-    await changeCurrency('KWD', await TestAccount.signUp(api.server.url));
+    await changeCurrency('KWD', await SessionClient.signUp(api.server.url));
     expect(await api.account.findRow('expenses', expense.id)).toEqual(expense);
   });
 
   test('makes ¥860 from an offline phone arrive as £860.00', async () => {
-    const account = await TestAccount.signUp(api.server.url, 'JPY');
+    const account = await SessionClient.signUp(api.server.url, 'JPY');
     await changeCurrency('GBP', account);
     const results = await account.pushActions(
       [[buildWrite('create', 'expenses', { amountMinor: 860 })]],

@@ -1,7 +1,7 @@
 import { ApiClient } from '../ApiClient';
 import { startInMemoryServer } from '../inMemoryServer';
 import { startPostgresServer } from '../postgresServer';
-import { TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import type { TestServer, TestServerOptions } from '../testParts';
 
 interface Fixture {
@@ -9,7 +9,7 @@ interface Fixture {
   /** A client without a token. */
   guest: ApiClient;
   /** A new account for each test. */
-  account: TestAccount;
+  account: SessionClient;
 }
 
 /** Declares the same tests once for the in-memory store and once for PostgreSQL. */
@@ -30,7 +30,7 @@ export function describeOnBothStores(
     });
     beforeEach(async () => {
       fixture.server.clock.setTime('2027-01-08T12:00:00Z');
-      fixture.account = await TestAccount.signUp(fixture.server.url);
+      fixture.account = await SessionClient.signUp(fixture.server.url);
     });
     afterAll(() => fixture.server.close());
 

@@ -6,7 +6,7 @@ import { MAX_FILE_BYTES } from '@waypurse/domain/records/tables/files';
 
 import { encodeUpload } from '../ApiClient';
 import { createPdf, SAMPLE_VALUES } from '../sampleRows';
-import { TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import { describeOnBothStores, matchError, matchTombstone } from './describeOnBothStores';
 
 const FILE_HEADERS = {
@@ -53,7 +53,7 @@ describeOnBothStores('files', { limits: { fileQuotaBytes: MAX_FILE_BYTES } }, (a
     });
 
     test('by another user finds nothing', async () => {
-      const stranger = await TestAccount.signUp(api.server.url);
+      const stranger = await SessionClient.signUp(api.server.url);
       expect(await downloadFile(await createDocument(), stranger)).toMatchObject(
         matchError(404, 'not_found'),
       );

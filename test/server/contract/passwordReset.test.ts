@@ -1,4 +1,4 @@
-import { generateCredentials } from '../TestAccount';
+import { generateCredentials } from '../../support/credentials';
 import { extractResetCode } from '../testParts';
 import { describeOnBothStores, matchError } from './describeOnBothStores';
 

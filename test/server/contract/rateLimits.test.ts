@@ -1,5 +1,6 @@
+import { generateCredentials } from '../../support/credentials';
 import { encodeJson } from '../ApiClient';
-import { generateCredentials, TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import { describeOnBothStores, matchError } from './describeOnBothStores';
 
 const SIGN_UP_LIMIT = 20;
@@ -66,7 +67,7 @@ describeOnBothStores('rate limits', OPTIONS, (api) => {
 
   test('the refresh token of another account gives no exemption', async () => {
     await runConcurrently(EMAIL_LIMIT, failSignIn);
-    const { refreshToken } = (await TestAccount.signUp(api.server.url)).session;
+    const { refreshToken } = (await SessionClient.signUp(api.server.url)).session;
     expect(await signIn(200, { refreshToken })).toMatchObject(TOO_MANY_ATTEMPTS);
   });
 

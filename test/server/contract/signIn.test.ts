@@ -1,6 +1,7 @@
 import { DEFAULT_CATEGORIES } from '@waypurse/domain/records/defaultCategories';
 
-import { generateCredentials, TestAccount } from '../TestAccount';
+import { generateCredentials } from '../../support/credentials';
+import { SessionClient } from '../SessionClient';
 import { describeOnBothStores, matchError } from './describeOnBothStores';
 
 describeOnBothStores('sign-up and sign-in', {}, (api) => {
@@ -9,7 +10,7 @@ describeOnBothStores('sign-up and sign-in', {}, (api) => {
   });
 
   test('a new account stores amounts in the decimals of its currency', async () => {
-    const { session } = await TestAccount.signUp(api.server.url, 'JPY');
+    const { session } = await SessionClient.signUp(api.server.url, 'JPY');
     expect(session.user).toMatchObject({ currency: 'JPY', minorDigits: 0 });
   });
 

@@ -5,7 +5,7 @@ import { TABLE_METADATA } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES } from '@waypurse/domain/records/tableNames';
 
 import { SAMPLE_VALUES } from '../sampleRows';
-import { TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import { describeOnBothStores, matchError, matchTombstone } from './describeOnBothStores';
 
 const CREATABLE_TABLES = TABLE_NAMES.filter((table) => table !== 'users');
@@ -16,9 +16,9 @@ const CASCADING_LINKS = LINKS.filter(({ onDelete }) => onDelete === 'cascade');
 const DETACHING_LINKS = LINKS.filter(({ onDelete }) => onDelete !== 'cascade');
 
 describeOnBothStores('every table', {}, (api) => {
-  let stranger: TestAccount;
+  let stranger: SessionClient;
   beforeEach(async () => {
-    stranger = await TestAccount.signUp(api.server.url);
+    stranger = await SessionClient.signUp(api.server.url);
   });
 
   describe.each(CREATABLE_TABLES)('%s', (table) => {

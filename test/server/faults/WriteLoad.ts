@@ -4,7 +4,7 @@ import type { BatchResponse } from '@waypurse/domain/api/contract';
 import { addToTotal } from '@waypurse/domain/collections/maps';
 
 import { buildWrite } from '../sampleRows';
-import type { TestAccount } from '../TestAccount';
+import type { SessionClient } from '../SessionClient';
 
 export interface WriteLoadReport {
   acknowledgedCount: number;
@@ -32,7 +32,7 @@ export class WriteLoad {
   /** Set `url` when the server restarts, and to undefined while there is none. */
   constructor(
     public url: string | undefined,
-    private readonly accounts: TestAccount[],
+    private readonly accounts: SessionClient[],
   ) {
     this.writers = accounts.flatMap((account) =>
       Array.from({ length: WRITERS_PER_ACCOUNT }, () => this.runWriter(account)),
@@ -71,14 +71,14 @@ export class WriteLoad {
     };
   }
 
-  private async runWriter(account: TestAccount): Promise<void> {
+  private async runWriter(account: SessionClient): Promise<void> {
     while (this.isRunning) {
       if (this.url) await this.sendAction(account.connectTo(this.url));
       else await sleep(POLL_INTERVAL_MS);
     }
   }
 
-  private async sendAction(account: TestAccount): Promise<void> {
+  private async sendAction(account: SessionClient): Promise<void> {
     const expense = buildWrite('create', 'expenses');
     const actions = [[expense, buildWrite('create', 'incomes', { id: expense.row.id })]];
     const reply = await account

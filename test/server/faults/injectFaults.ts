@@ -1,5 +1,5 @@
 import { createEnvironment, ServerProcess } from '../ServerProcess';
-import { TestAccount } from '../TestAccount';
+import { SessionClient } from '../SessionClient';
 import { createTestDatabase, type TestDatabase } from '../testDatabase';
 import { WriteLoad, type WriteLoadReport } from './WriteLoad';
 
@@ -24,7 +24,7 @@ export async function injectFaults(fault: Fault, faultCount: number): Promise<Wr
     server = await ServerProcess.start(environment);
     const { url } = server;
     const accounts = await Promise.all(
-      Array.from({ length: ACCOUNT_COUNT }, () => TestAccount.signUp(url)),
+      Array.from({ length: ACCOUNT_COUNT }, () => SessionClient.signUp(url)),
     );
     load = new WriteLoad(url, accounts);
     await load.waitForAcknowledgements(ACKNOWLEDGEMENTS_BETWEEN_FAULTS);

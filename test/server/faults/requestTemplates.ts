@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { type FieldValues, TABLE_METADATA } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES, type TableName } from '@waypurse/domain/records/tableNames';
 
+import { generateCredentials } from '../../support/credentials';
 import { SAMPLE_VALUES } from '../sampleRows';
-import { type ApiRow, generateCredentials, type TestAccount } from '../TestAccount';
+import type { ApiRow, SessionClient } from '../SessionClient';
 
 /** A well-formed request, for the generator to corrupt. */
 export interface RequestTemplate {
@@ -40,7 +41,7 @@ function buildTableTemplates(table: TableName, storedRow: ApiRow): RequestTempla
 
 /** At least one template for each route. None has the password, so `account` stays signed in. */
 export async function buildRequestTemplates(
-  account: TestAccount,
+  account: SessionClient,
   rows: Record<TableName, ApiRow>,
 ): Promise<RequestTemplate[]> {
   const { refreshToken } = (await account.signInAgain()).session;

@@ -6,7 +6,7 @@ import { TABLE_NAMES, type TableName } from '@waypurse/domain/records/tableNames
 
 import type { Reply } from '../ApiClient';
 import { startPostgresServer } from '../postgresServer';
-import { type ApiRow, TestAccount } from '../TestAccount';
+import { type ApiRow, SessionClient } from '../SessionClient';
 import { encodeBadRequest, generateBadRequests } from './badRequests';
 import { buildRequestTemplates } from './requestTemplates';
 
@@ -23,7 +23,7 @@ const PRIVATE_INSTANT = '2026-07-04T01:02:03.456Z';
 const NO_LIMIT = { attemptCount: 1_000_000, windowSeconds: 1 };
 
 async function createRowInEachTable(
-  account: TestAccount,
+  account: SessionClient,
   values = {},
 ): Promise<Record<TableName, ApiRow>> {
   const rows: Partial<Record<TableName, ApiRow>> = { users: account.session.user };
@@ -32,7 +32,7 @@ async function createRowInEachTable(
 }
 
 /** Gives `account` data that is recognizable in a reply. Returns its ids and a storage key. */
-async function createPrivateData(account: TestAccount): Promise<unknown[]> {
+async function createPrivateData(account: SessionClient): Promise<unknown[]> {
   const rows = await createRowInEachTable(account, { updatedAt: PRIVATE_INSTANT });
   const fields = { title: 'Receipt', expenseId: rows.expenses.id };
   const upload = await account.uploadFile(
@@ -43,7 +43,7 @@ async function createPrivateData(account: TestAccount): Promise<unknown[]> {
   return [...Object.values(rows).map(({ id }) => id), upload.body.storageKey];
 }
 
-function pullAllTables(account: TestAccount): Promise<unknown> {
+function pullAllTables(account: SessionClient): Promise<unknown> {
   return Promise.all(TABLE_NAMES.map((table) => account.pullTable(table)));
 }
 
@@ -65,9 +65,9 @@ export async function sendBadRequests(options: {
   const limits = { failedSignInsPerClient: NO_LIMIT, failedSignInsPerEmail: NO_LIMIT };
   const server = await startPostgresServer({ limits });
   try {
-    const account = await TestAccount.signUp(server.url);
+    const account = await SessionClient.signUp(server.url);
     const templates = await buildRequestTemplates(account, await createRowInEachTable(account));
-    const otherAccount = await TestAccount.signUp(server.url);
+    const otherAccount = await SessionClient.signUp(server.url);
     const foreignIds = await createPrivateData(otherAccount);
     const markers = [PRIVATE_TEXT, PRIVATE_INSTANT, otherAccount.credentials.email];
     const expectedData = await pullAllTables(otherAccount);

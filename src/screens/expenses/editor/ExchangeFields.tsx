@@ -1,12 +1,12 @@
 import { getHomeAmount, getPaidUnit } from '@waypurse/domain/expenses/purchaseDraft';
-import { deriveRate, parseRate } from '@waypurse/domain/money/exchange';
+import { deriveRate } from '@waypurse/domain/money/exchange';
 import type { ReactNode } from 'react';
 
 import { useAmountCodec } from '@/components/fields/AmountField';
 import { TypedField } from '@/components/fields/TypedField';
+import { rateCodec } from '@/components/forms/codecs';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { useFormContext } from '@/components/forms/FormContext';
-import type { TextCodec } from '@/components/forms/useTypedField';
 import { useUser } from '@/data/ledger';
 
 import type { PurchaseValues } from './usePurchaseEditor';
@@ -24,21 +24,13 @@ export function ExchangeFields(): ReactNode {
       ? deriveRate({ foreignAmountMinor, foreignCurrency }, homeAmountMinor, user)
       : null;
 
-  const rateCodec: TextCodec<string | null> = {
-    format: (rate) => rate ?? impliedRate ?? '',
-    parse(text) {
-      if (text.trim() === '') return { value: null };
-      const { rate = null, error } = parseRate(text);
-      return { value: rate, error };
-    },
-  };
   return (
     <FieldRow>
       <TypedField
         name="exchangeRate"
         label="Rate"
         placeholder={`${user.currency} per ${foreignCurrency}`}
-        codec={rateCodec}
+        codec={{ ...rateCodec, format: (rate) => rateCodec.format(rate ?? impliedRate) }}
         inputMode="decimal"
         selectTextOnFocus
         onChangeText={() => setValues({ homeAmountMinor: null })}

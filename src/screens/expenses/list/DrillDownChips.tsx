@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/controls/Chip';
 import { useRow } from '@/data/ledger';
-import { COST_TYPES } from '@/screens/vehicles/costTypes';
+import { COST_APPEARANCES } from '@/screens/vehicles/costTypes';
 
 interface DrillDownChipsProps {
   filter: ExpenseFilter;
@@ -16,7 +16,7 @@ export function DrillDownChips({ filter, onChange }: DrillDownChipsProps): React
   const labels = {
     merchant: filter.merchant,
     vehicleId: filter.vehicleId && (vehicle?.name ?? 'Deleted vehicle'),
-    vehicleCostType: filter.vehicleCostType && COST_TYPES[filter.vehicleCostType].label,
+    vehicleCostType: filter.vehicleCostType && COST_APPEARANCES[filter.vehicleCostType].label,
   };
   return Object.entries(labels).map(([criterion, label]) =>
     label ? (

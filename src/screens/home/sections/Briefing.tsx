@@ -15,10 +15,10 @@ import { BudgetWarnings } from './BudgetWarnings';
 export function Briefing(): ReactNode {
   // After a save, the totals and the new row are painted before the rules run again.
   const ledger = useDeferredValue(useLedger());
-  const { warnings, recommendations, isQuiet } = getBriefing(ledger, useToday());
+  const { warnings, recommendations, hasNoAlerts } = getBriefing(ledger, useToday());
   return (
     <>
-      {isQuiet && (
+      {hasNoAlerts && (
         <Banner
           tone="positive"
           title="Nothing needs you today"

@@ -1,5 +1,4 @@
-import type { BudgetSummary } from '@waypurse/domain/budgets/summary';
-import { getUnbudgetedTotal } from '@waypurse/domain/insights/budgetComparison';
+import { type BudgetSummary, getUnbudgetedTotal } from '@waypurse/domain/budgets/summary';
 import { formatMoney } from '@waypurse/domain/money/format';
 import type { ReactNode } from 'react';
 

@@ -1,22 +1,14 @@
-import { parseRate } from '@waypurse/domain/money/exchange';
 import * as field from '@waypurse/domain/records/fields';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 
 import { TypedField } from '@/components/fields/TypedField';
+import { rateCodec } from '@/components/forms/codecs';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
-import type { TextCodec } from '@/components/forms/useTypedField';
 import { useUser } from '@/data/ledger';
 
 const rateSchema = object({ rate: field.exchangeRate });
-const rateCodec: TextCodec<string> = {
-  format: (rate) => rate,
-  parse(text) {
-    const { rate = '', error } = parseRate(text);
-    return { value: rate, error };
-  },
-};
 
 type Rates = Readonly<Record<string, string>>;
 

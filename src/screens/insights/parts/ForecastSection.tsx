@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FORECAST_DAY_COUNT, getForecast } from '@waypurse/domain/insights/forecast';
 import { formatMoney } from '@waypurse/domain/money/format';
-import { getDueDay } from '@waypurse/domain/reminders/due';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -13,7 +12,7 @@ import { CardRow } from '@/components/rows/CardRow';
 import { ExpandableRows } from '@/components/rows/ExpandableRows';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
-import { ReminderRow } from '@/screens/reminders/ReminderRow';
+import { CostDueRow } from '@/screens/reminders/CostDueRow';
 
 import { MerchantRow } from './MerchantRow';
 
@@ -50,13 +49,7 @@ export function ForecastSection(): ReactNode {
           <ExpandableRows
             noun="reminders"
             items={forecast.scheduled}
-            renderItem={({ reminder, day }) => (
-              <ReminderRow
-                key={reminder.id + day}
-                reminder={reminder}
-                laterDay={day === getDueDay(ledger, reminder, today) ? undefined : day}
-              />
-            )}
+            renderItem={(cost) => <CostDueRow key={cost.reminder.id + cost.day} cost={cost} />}
           />
         </Section>
       )}

@@ -33,7 +33,7 @@ export function HealthParts({ health }: { health: HealthScore }): ReactNode {
           onPress={pressHandlers[name]}
         >
           <ProgressBar value={points} max={maxPoints} tone={advice ? 'warning' : 'positive'} />
-          {advice && (
+          {advice !== null && (
             <Text variant="strongCaption" color="brandText">
               {advice}
             </Text>

@@ -20,7 +20,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 
-import { COST_TYPES } from '../costTypes';
+import { COST_APPEARANCES } from '../costTypes';
 import { PERIOD_OPTIONS } from '../parts/costFilterOptions';
 
 export function CostsByType({ vehicleId }: { vehicleId: string }): ReactNode {
@@ -32,7 +32,10 @@ export function CostsByType({ vehicleId }: { vehicleId: string }): ReactNode {
   if (listCosts(ledger, vehicleId).length === 0) return null;
 
   const costs = filterCosts(ledger, vehicleId, { period }, today);
-  const totals = sumCostsByType(costs).map((total) => ({ ...total, ...COST_TYPES[total.type] }));
+  const totals = sumCostsByType(costs).map((total) => ({
+    ...total,
+    ...COST_APPEARANCES[total.type],
+  }));
 
   return (
     <Section title="Costs by type">

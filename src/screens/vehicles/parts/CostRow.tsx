@@ -9,7 +9,7 @@ import { joinFacts } from '@/components/joinFacts';
 import { useLedger, useRow } from '@/data/ledger';
 import { ExpenseRow } from '@/screens/expenses/ExpenseRow';
 
-import { COST_TYPES } from '../costTypes';
+import { COST_APPEARANCES } from '../costTypes';
 
 interface CostRowProps {
   expense: Expense;
@@ -21,7 +21,7 @@ interface CostRowProps {
 export function CostRow({ expense, detail }: CostRowProps): ReactNode {
   const vehicle = useRow('vehicles', expense.vehicleId);
   const log = findCostReading(useLedger(), expense);
-  const { label, icon, hue } = COST_TYPES[getCostType(expense)];
+  const { label, icon, hue } = COST_APPEARANCES[getCostType(expense)];
   const odometer = vehicle && log && formatDistance(log.reading, vehicle.odometerUnit);
   return (
     <ExpenseRow

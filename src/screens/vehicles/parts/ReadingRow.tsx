@@ -12,7 +12,7 @@ import { PendingIcon } from '@/components/sync/PendingIcon';
 import { Text } from '@/components/Text';
 import { useRow } from '@/data/ledger';
 
-import { COST_TYPES } from '../costTypes';
+import { COST_APPEARANCES } from '../costTypes';
 import { ReadingEditor } from '../ReadingEditor';
 
 interface ReadingRowProps {
@@ -24,7 +24,7 @@ interface ReadingRowProps {
 export function ReadingRow({ log, previous, unit }: ReadingRowProps): ReactNode {
   const { id, vehicleId, date, reading } = log;
   const cost = useRow('expenses', id);
-  const costType = cost && COST_TYPES[getCostType(cost)];
+  const costType = cost && COST_APPEARANCES[getCostType(cost)];
   return (
     <CardRow
       title={formatDistance(reading, unit)}

@@ -10,7 +10,7 @@ import { REQUIRED_VALUES } from '../support/ledger';
 import { createMemoryDevice, MemorySecrets, MemoryStorage } from '../support/memoryDevice';
 
 /** The app's real session, cache, queue and sync on an in-memory device, without any screen. */
-export class TestPhone {
+export class SyncPhone {
   device = createMemoryDevice();
   clockOffsetMs = 0;
   /** Handles each request. `forward` sends it to the server. */

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type {
   ActionResult,
   BatchResponse,
@@ -10,49 +8,43 @@ import type {
 import { type FieldValues, TABLE_METADATA } from '@waypurse/domain/records/schema';
 import type { TableName } from '@waypurse/domain/records/tableNames';
 
+import type { Credentials } from '@/api/backend';
+
+import { generateCredentials } from '../support/credentials';
 import { ApiClient, type Reply } from './ApiClient';
 import { createPdf, SAMPLE_VALUES } from './sampleRows';
 
 export type ApiRow = FieldValues & { id: string };
 type Page = PageMetadata & { rows: ApiRow[] };
 
-export interface TestCredentials {
-  email: string;
-  password: string;
-}
-
-export function generateCredentials(): TestCredentials {
-  return { email: `${randomUUID()}@example.com`, password: randomUUID() };
-}
-
 /** A signed-in client. */
-export class TestAccount extends ApiClient {
+export class SessionClient extends ApiClient {
   constructor(
     url: string,
-    readonly credentials: TestCredentials,
+    readonly credentials: Credentials,
     readonly session: SessionResponse,
   ) {
     super(url, session.accessToken);
   }
 
-  static async signUp(url: string, currency?: string): Promise<TestAccount> {
+  static async signUp(url: string, currency?: string): Promise<SessionClient> {
     const credentials = generateCredentials();
     const session = await new ApiClient(url).fetchBody<SessionResponse>('POST', '/auth/signup', {
       ...credentials,
       currency,
     });
-    return new TestAccount(url, credentials, session);
+    return new SessionClient(url, credentials, session);
   }
 
   /** Starts another session of the same account, as a second phone does. */
-  async signInAgain(): Promise<TestAccount> {
+  async signInAgain(): Promise<SessionClient> {
     const session = await this.fetchBody<SessionResponse>('POST', '/auth/login', this.credentials);
-    return new TestAccount(this.url, this.credentials, session);
+    return new SessionClient(this.url, this.credentials, session);
   }
 
   /** The same session, on another process of the same database. */
-  connectTo(url: string): TestAccount {
-    return new TestAccount(url, this.credentials, this.session);
+  connectTo(url: string): SessionClient {
+    return new SessionClient(url, this.credentials, this.session);
   }
 
   /** Creates a sample row through its route, and the parent that it needs if `values` has none. */
