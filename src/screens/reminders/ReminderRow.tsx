@@ -21,10 +21,12 @@ interface ReminderRowProps {
   reminder: Reminder;
   /** Shown instead of its due date, for a later occurrence of its series. */
   laterDay?: Day;
+  /** For the vehicle's own screen. */
+  isVehicleHidden?: boolean;
 }
 
 /** A pending or finished reminder, which opens its actions. Put it in a `RowGroup`. */
-export function ReminderRow({ reminder, laterDay }: ReminderRowProps): ReactNode {
+export function ReminderRow({ reminder, laterDay, isVehicleHidden }: ReminderRowProps): ReactNode {
   const ledger = useLedger();
   const today = useToday();
   const { id, title, status, autoPay, isIncome } = reminder;
@@ -33,7 +35,7 @@ export function ReminderRow({ reminder, laterDay }: ReminderRowProps): ReactNode
   const isOverdue = isPending && !laterDay && getDueState(ledger, reminder, today) === 'overdue';
   // Two vehicles have reminders with the same titles, such as "MOT".
   const hasSeveralVehicles = useRows('vehicles').length > 1;
-  const vehicle = useRow('vehicles', reminder.vehicleId);
+  const vehicle = useRow('vehicles', isVehicleHidden ? null : reminder.vehicleId);
   const subtitle = isPending
     ? joinFacts(
         laterDay ? formatRelativeDay(laterDay, today) : describeDue(ledger, reminder, today),

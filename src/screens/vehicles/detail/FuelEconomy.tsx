@@ -3,6 +3,7 @@ import { formatDay } from '@waypurse/domain/calendar/format';
 import type { Vehicle } from '@waypurse/domain/records/schema';
 import { ECONOMY_UNITS } from '@waypurse/domain/records/tables/vehicles';
 import { ECONOMY_UNIT_LABELS, formatEconomy, getEconomy } from '@waypurse/domain/vehicles/economy';
+import { isSold } from '@waypurse/domain/vehicles/queries';
 import { formatDistance } from '@waypurse/domain/vehicles/readings';
 import { updateRow } from '@waypurse/domain/writes/changes';
 import type { ReactNode } from 'react';
@@ -32,6 +33,7 @@ export function FuelEconomy({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const commit = useCommit();
   const economy = getEconomy(useLedger(), vehicle);
   if (!economy) {
+    if (isSold(vehicle)) return null;
     return (
       <Section title="Fuel economy">
         <SectionHint>

@@ -36,7 +36,7 @@ export function UpcomingMaintenance({ vehicle }: { vehicle: Vehicle }): ReactNod
       ) : (
         <RowGroup>
           {reminders.map((reminder) => (
-            <ReminderRow key={reminder.id} reminder={reminder} />
+            <ReminderRow key={reminder.id} reminder={reminder} isVehicleHidden />
           ))}
         </RowGroup>
       )}
