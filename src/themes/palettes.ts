@@ -74,7 +74,7 @@ const darkColors: Colors = {
 };
 
 /** A category's fill, and the colour of an icon or label drawn on that fill. */
-export interface Hue {
+interface Hue {
   fill: string;
   onFill: string;
 }

@@ -2,13 +2,15 @@ import { MAX_MINOR_DIGITS } from '../../money/currency';
 import * as field from '../fields';
 import { defineTable } from '../tableDefinition';
 
+export const MAX_MONTH_START_DAY = 28;
+
 export const users = defineTable(
   {
     email: field.longText,
     displayName: field.makeNullable(field.shortText),
     currency: field.currencyCode,
     minorDigits: field.defineInteger(0, MAX_MINOR_DIGITS),
-    monthStartDay: field.setDefault(field.defineInteger(1, 28), 1),
+    monthStartDay: field.setDefault(field.defineInteger(1, MAX_MONTH_START_DAY), 1),
     briefingTime: field.setDefault(field.timeOfDay, '08:00'),
     biometricEnabled: field.flag,
     createdAt: field.instant,

@@ -11,7 +11,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { reportOutcome } from '../feedback/failure';
 import { showToast } from '../feedback/toast';
 import { joinFacts } from '../joinFacts';
-import { confirm } from '../overlays/confirm';
+import { requestConfirmation } from '../overlays/confirm';
 import { useSheet } from '../overlays/SheetContext';
 import type { Form } from './FormContext';
 import { createRowDraft, pickChangedValues, type RowDraft } from './rowDraft';
@@ -90,7 +90,7 @@ export function useRecordEditor<Table extends TableName, Extra extends object = 
   async function deleteRecord(row: Row<Table>): Promise<void> {
     const name = getName(row);
     const consequence = options.describeDeletion?.(ledger, id) ?? 'This can’t be undone.';
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: 'trash-can',
       title: `Delete this ${noun}?`,
       message: name ? `“${name}” will be deleted. ${consequence}` : consequence,

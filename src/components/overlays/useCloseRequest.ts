@@ -1,4 +1,4 @@
-import { confirm } from './confirm';
+import { requestConfirmation } from './confirm';
 import { useSheet } from './SheetContext';
 
 /** Returns a function that closes the sheet, first asking if that would discard input. */
@@ -7,7 +7,7 @@ export function useCloseRequest(hasUnsavedInput = false): () => Promise<boolean>
   return async () => {
     const isConfirmed =
       !hasUnsavedInput ||
-      (await confirm({
+      (await requestConfirmation({
         title: 'Discard your changes?',
         message: 'What you entered hasn’t been saved.',
         confirmLabel: 'Discard',

@@ -2,13 +2,13 @@ import { formatCount } from '@waypurse/domain/text/text';
 import { useState } from 'react';
 
 import { useSession } from '@/auth/SessionProvider';
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 import { useUploads } from '@/data/files';
 import { useFlushQueue } from '@/data/sync';
 
 function confirmSignOut(unsyncedCount: number): Promise<boolean> {
   if (unsyncedCount === 0) {
-    return confirm({
+    return requestConfirmation({
       tone: 'brand',
       icon: 'logout',
       title: 'Sign out?',
@@ -16,7 +16,7 @@ function confirmSignOut(unsyncedCount: number): Promise<boolean> {
       confirmLabel: 'Sign out',
     });
   }
-  return confirm({
+  return requestConfirmation({
     icon: 'cloud-alert',
     title: 'Sign out and lose changes?',
     message: `${formatCount(unsyncedCount, 'change')} on this phone couldn’t be synced, and will be lost.`,

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { NO_EDITS } from '@waypurse/domain/imports/review';
 import type { ReactNode } from 'react';
 
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 
 import { ReviewStep } from './review/ReviewStep';
 import { AccountStep } from './steps/AccountStep';
@@ -18,7 +18,7 @@ export function ImportScreen(): ReactNode {
   const { stage, activity, edits } = flow;
 
   usePreventRemove(stage.name === 'draft' && edits !== NO_EDITS && !activity, async ({ data }) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Leave without importing?',
       message: 'Your ticks and changes to these rows will be lost.',
       confirmLabel: 'Leave',

@@ -3,7 +3,7 @@ import { formatCount } from '@waypurse/domain/text/text';
 import { useState } from 'react';
 
 import { reportOutcome } from '@/components/feedback/failure';
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 import { useCommitJob, useLedger } from '@/data/ledger';
 
 interface ImportUndo {
@@ -19,7 +19,7 @@ export function useUndoImport(importId: string): ImportUndo {
   const [isUndoing, setIsUndoing] = useState(false);
 
   async function undoImport(): Promise<boolean> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Undo this import?',
       message: `The ${formatCount(rowCount, 'row')} that it added will be deleted, with any changes that you made since. You can import the file again.`,
       confirmLabel: 'Delete rows',

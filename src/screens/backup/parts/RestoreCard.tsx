@@ -6,7 +6,7 @@ import { formatCount } from '@waypurse/domain/text/text';
 import type { ReactNode } from 'react';
 
 import { showToast } from '@/components/feedback/toast';
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 import { useLedger } from '@/data/ledger';
 import { openBackup, restoreBackup } from '@/files/backup';
 
@@ -24,7 +24,7 @@ function describeContents({ rows, files }: Backup): string {
 
 function confirmRestore(backup: Backup): Promise<boolean> {
   const day = formatDay(getLocalDay(backup.createdAt));
-  return confirm({
+  return requestConfirmation({
     tone: 'brand',
     icon: 'backup-restore',
     title: 'Restore this backup?',

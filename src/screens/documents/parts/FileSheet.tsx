@@ -7,7 +7,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { reportOutcome } from '@/components/feedback/failure';
 import { joinFacts } from '@/components/joinFacts';
 import { Inline } from '@/components/layout/Stack';
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useSheet } from '@/components/overlays/SheetContext';
@@ -53,7 +53,7 @@ export function FileSheet({ record }: { record: FileRecord }): ReactNode {
   }
 
   async function deleteFile(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: 'trash-can',
       title: `Delete this ${noun.toLowerCase()}?`,
       message: `“${row.title}” will be deleted from this phone and your account. This can’t be undone.`,

@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/Button';
 import { reportOutcome } from '@/components/feedback/failure';
 import { IconTile } from '@/components/IconTile';
 import { Inline } from '@/components/layout/Stack';
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 import { CardRow } from '@/components/rows/CardRow';
 import type { NotSavedItem } from '@/data/sync';
 
@@ -19,7 +19,7 @@ export function NotSavedCard({ item }: { item: NotSavedItem }): ReactNode {
   const dismissItem = (): Promise<boolean> => reportOutcome(item.dismiss());
 
   async function confirmDismissal(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Dismiss this change?',
       message: `“${label}” will be thrown away.`,
       confirmLabel: 'Dismiss',

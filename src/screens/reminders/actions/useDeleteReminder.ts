@@ -3,7 +3,7 @@ import { buildSeriesDeletion } from '@waypurse/domain/reminders/completion';
 
 import { reportOutcome } from '@/components/feedback/failure';
 import { joinFacts } from '@/components/joinFacts';
-import { confirm } from '@/components/overlays/confirm';
+import { requestConfirmation } from '@/components/overlays/confirm';
 import { useSheet } from '@/components/overlays/SheetContext';
 import { useCommit } from '@/data/ledger';
 
@@ -13,7 +13,7 @@ export function useDeleteReminder(): (reminder: Reminder) => Promise<void> {
   const { close } = useSheet();
   return async ({ id, title, repeat, repeatDistance, isIncome }) => {
     const isRepeating = repeat !== 'none' || repeatDistance !== null;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: 'trash-can',
       title: isIncome ? 'Delete this regular income?' : 'Delete this reminder?',
       message: isRepeating

@@ -1,6 +1,7 @@
 import { buildMonthStartChanges } from '@waypurse/domain/budgets/monthStart';
 import { formatDayRange } from '@waypurse/domain/calendar/format';
-import { getMonthOfDay, getMonthRange } from '@waypurse/domain/calendar/month';
+import { getMonthRangeOfDay } from '@waypurse/domain/calendar/month';
+import { MAX_MONTH_START_DAY } from '@waypurse/domain/records/tables/account';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
@@ -9,8 +10,6 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { useForm } from '@/components/forms/useForm';
 import { useToday } from '@/data/clock';
 import { useCommit, useUser } from '@/data/ledger';
-
-const MAX_MONTH_START_DAY = 28;
 
 export function MonthStartSheet(): ReactNode {
   const today = useToday();
@@ -25,7 +24,7 @@ export function MonthStartSheet(): ReactNode {
   });
   const { monthStartDay } = form.values;
   const isValid = monthStartDay >= 1 && monthStartDay <= MAX_MONTH_START_DAY;
-  const range = isValid && getMonthRange(getMonthOfDay(today, monthStartDay), monthStartDay);
+  const range = isValid && getMonthRangeOfDay(today, monthStartDay);
 
   return (
     <FormSheet
