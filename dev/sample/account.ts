@@ -18,6 +18,14 @@ async function saveSampleRows(send: Transport, { rows }: SampleBuilder): Promise
   }
 }
 
+/** Fills the account that `send` is authorized for with sample records and files. */
+export async function saveSample(send: Transport): Promise<SampleBuilder> {
+  const sample = buildSample(toInstant(Date.now()));
+  await saveSampleRows(send, sample);
+  await uploadSampleFiles(send, sample);
+  return sample;
+}
+
 /** To get fresh sample data, delete the account in the app and start again. */
 export async function createSampleAccountIfMissing(apiUrl: string): Promise<void> {
   const send = createHttpTransport(apiUrl);
@@ -33,9 +41,7 @@ export async function createSampleAccountIfMissing(apiUrl: string): Promise<void
   const sendAuthorized: Transport = (request) =>
     send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } });
   try {
-    const sample = buildSample(toInstant(Date.now()));
-    await saveSampleRows(sendAuthorized, sample);
-    await uploadSampleFiles(sendAuthorized, sample);
+    await saveSample(sendAuthorized);
   } catch (error) {
     // An empty account would make the next start skip the sample data.
     await createAccountApi(sendAuthorized).deleteAccount(SAMPLE_LOGIN.password);
