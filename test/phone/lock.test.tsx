@@ -46,6 +46,17 @@ test('acceptance check 10: two minutes in the background bring up the unlock pro
   expect(screen.queryAllByText(/£/)).toEqual([]);
 });
 
+test('"Use password" is disabled offline, where sign-in could not succeed', async () => {
+  const { phone } = await signInWithLock();
+  await leaveForTwoMinutes(phone);
+  await answerPrompt(phone, 'failed');
+  await screen.findByRole('button', { name: 'Use password', disabled: false });
+
+  phone.goOffline();
+
+  expect(screen.getByRole('button', { name: 'Use password' })).toBeDisabled();
+});
+
 test('the app switcher shows no figure', async () => {
   const { phone } = await signInWithLock();
 

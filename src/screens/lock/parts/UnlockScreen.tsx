@@ -8,6 +8,7 @@ import { useSession } from '@/auth/SessionProvider';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { useBackButton } from '@/components/overlays/useBackButton';
+import { useIsConnected } from '@/device/useIsConnected';
 
 import { LockLayout } from './LockLayout';
 
@@ -16,6 +17,8 @@ export function UnlockScreen(): ReactNode {
   const lock = useLock();
   const { failureCount, isPrompting } = useLockState();
   const remainingAttempts = formatCount(MAX_FAILURE_COUNT - failureCount, 'try', 'tries');
+  // Sign-in has no way back to this screen, so going there offline would lock the user out.
+  const isConnected = useIsConnected();
   // Back would otherwise close a hidden sheet or screen.
   useBackButton(true, () => BackHandler.exitApp());
 
@@ -40,7 +43,7 @@ export function UnlockScreen(): ReactNode {
       <Button
         variant="secondary"
         label="Use password"
-        isDisabled={isPrompting}
+        isDisabled={isPrompting || !isConnected}
         onPress={() => session.suspendSession('passwordRequired')}
       />
     </LockLayout>
