@@ -38,6 +38,17 @@ test('the three most recently used categories come first', () => {
   expect(names.slice(0, 4)).toEqual(['Health', 'Travel', 'Bills', 'Food']);
 });
 
+test('an expense that a reminder created does not make its category recent', () => {
+  const ledger = buildLedger({
+    expenses: [
+      { categoryId: travel.id, date: '2026-06-10' },
+      { categoryId: housing.id, date: '2026-06-11', reminderId: 'rent' },
+    ],
+  });
+
+  expect(listCategoriesByRecentUse(ledger, '2026-06-20')[0].name).toBe('Travel');
+});
+
 test('a name that differs from another only in case or accents is refused', () => {
   expect(() => assertUniqueCategoryName(buildLedger(), 'new', 'FÓOD')).toThrow(
     'name: You already have “Food”',

@@ -27,10 +27,11 @@ export function listCategories(ledger: Ledger): readonly Category[] {
   return sortCategories(listRows(ledger, 'categories'));
 }
 
-/** Every category, with the three most recently used ones first. */
+/** Every category, with the three most recently used ones first. Reminders' expenses are ignored. */
 export function listCategoriesByRecentUse(ledger: Ledger, today: Day): Category[] {
   const expenses = listExpenses(ledger, { start: addDays(today, -RECENT_DAY_COUNT), end: today });
-  const recentCategories = [...new Set(expenses.map((expense) => expense.categoryId))]
+  const manualExpenses = expenses.filter((expense) => expense.reminderId === null);
+  const recentCategories = [...new Set(manualExpenses.map((expense) => expense.categoryId))]
     .slice(0, RECENT_CATEGORY_COUNT)
     .flatMap((id) => findRow(ledger, 'categories', id) ?? []);
   return [...new Set([...recentCategories, ...listCategories(ledger)])];
