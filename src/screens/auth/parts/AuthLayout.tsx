@@ -39,8 +39,8 @@ export function AuthLayout({
   const bottomPadding = useBottomPadding();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { isShort, hasLargeText } = useWindowTraits();
-  // With little room, a second fixed button would cover the fields, so it scrolls with them.
   const isCompact = isShort || hasLargeText;
+  // With large text, a second fixed button would cover the fields, so it scrolls with them.
   const alternativeButton = <Button variant="secondary" {...alternative} />;
   return (
     <FormContext value={form}>
@@ -59,14 +59,14 @@ export function AuthLayout({
           <ScreenBody>
             <Stack gap="field" style={styles.fields}>
               {children}
-              {isCompact && alternativeButton}
+              {hasLargeText && alternativeButton}
             </Stack>
           </ScreenBody>
         </FormScrollView>
         <View style={[styles.footer, !isKeyboardVisible && { paddingBottom: bottomPadding }]}>
           {form.failure !== null && <Banner tone="negative" message={form.failure} />}
           <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />
-          {!isCompact && !isKeyboardVisible && alternativeButton}
+          {!hasLargeText && !isKeyboardVisible && alternativeButton}
         </View>
       </ScreenFrame>
     </FormContext>
