@@ -19,7 +19,7 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A single choice among two to four short labels. */
+/** A single choice among two to five short labels. */
 export function SegmentedControl<Value>({
   label,
   options,

@@ -61,7 +61,7 @@ export function IncomeList({ listFilter, kindSwitch }: IncomeListProps): ReactNo
       items={incomes}
       getKey={(income) => income.id}
       renderItem={(income) => <IncomeRow income={income} />}
-      empty={<NoIncomes onClearFilter={clearFilter} />}
+      empty={<NoIncomes filter={filter} onClearFilter={clearFilter} />}
     >
       <ChipRow>
         <PeriodChip filter={filter} onChange={changeFilter} />

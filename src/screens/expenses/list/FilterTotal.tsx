@@ -25,7 +25,7 @@ export function FilterTotal({ filter, result }: FilterTotalProps): ReactNode {
   const user = useUser();
   const today = useToday();
   const isOffsetMonth = filter.month !== undefined && user.monthStartDay !== 1;
-  const includesEvents = result.eventMinor !== 0 && !filter.eventId;
+  const includesEvents = result.eventMinor !== 0 && !filter.eventId && !filter.isEventOnly;
   return (
     <HeadlineTile
       label={joinFacts('Total', formatPeriod(filter, today))}

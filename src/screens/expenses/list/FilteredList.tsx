@@ -36,7 +36,7 @@ export function FilteredList({ listFilter, kindSwitch }: FilteredListProps): Rea
         </>
       }
       expenses={result.expenses}
-      empty={<NoExpenses onClearFilter={clearFilter} />}
+      empty={<NoExpenses filter={filter} onClearFilter={clearFilter} />}
     >
       <FilterChips filter={filter} onChange={changeFilter} />
     </ExpenseList>

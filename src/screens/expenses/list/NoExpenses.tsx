@@ -1,19 +1,23 @@
-import { hasAnyExpense } from '@waypurse/domain/expenses/filters';
+import { type ExpenseFilter, hasAnyExpense } from '@waypurse/domain/expenses/filters';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useLedger } from '@/data/ledger';
 
+import { describeEmptyResult } from '../describeEmptyResult';
 import { ExpenseEditor } from '../ExpenseEditor';
 
-export function NoExpenses({ onClearFilter }: { onClearFilter(): void }): ReactNode {
+interface NoExpensesProps {
+  filter: ExpenseFilter;
+  onClearFilter(): void;
+}
+
+export function NoExpenses({ filter, onClearFilter }: NoExpensesProps): ReactNode {
   const ledger = useLedger();
   return hasAnyExpense(ledger) ? (
     <EmptyState
-      icon="text-search"
-      title="Nothing matches"
-      message="Try another month, fewer filters or a different word."
+      {...describeEmptyResult(filter)}
       action={{ label: 'Show all expenses', onPress: onClearFilter }}
     />
   ) : (

@@ -1,18 +1,23 @@
+import type { ExpenseFilter } from '@waypurse/domain/expenses/filters';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { openSheet } from '@/components/overlays/overlayStore';
 import { useRows } from '@/data/ledger';
+import { describeEmptyResult } from '@/screens/expenses/describeEmptyResult';
 import { ReminderEditor } from '@/screens/reminders/ReminderEditor';
 
 import { IncomeEditor } from '../IncomeEditor';
 
-export function NoIncomes({ onClearFilter }: { onClearFilter(): void }): ReactNode {
+interface NoIncomesProps {
+  filter: ExpenseFilter;
+  onClearFilter(): void;
+}
+
+export function NoIncomes({ filter, onClearFilter }: NoIncomesProps): ReactNode {
   return useRows('incomes').length > 0 ? (
     <EmptyState
-      icon="text-search"
-      title="Nothing matches"
-      message="Try another month or a different word."
+      {...describeEmptyResult({ month: filter.month, search: filter.search })}
       action={{ label: 'Show all income', onPress: onClearFilter }}
     />
   ) : (
