@@ -31,12 +31,13 @@ const SCREENS: Record<ColorScheme, Screen[]> = {
     { url: '/budgets' },
     { url: '/goals', buttonNames: [/^Honeymoon/] },
     { url: '/events', buttonNames: [/^Edinburgh break/] },
-    { url: '/reminders' },
+    { url: '/reminders', buttonNames: ['Turn on notifications', 'Allow'] },
   ],
 };
 
-const VIEWPORT = { width: 390, height: 844 };
-const DEVICE_SCALE_FACTOR = 1.5;
+/** Both sides scale to whole pixels, so the strip does not resample its images. */
+const VIEWPORT = { width: 392, height: 844 };
+const DEVICE_SCALE_FACTOR = 1.25;
 /** Long enough for a sheet to slide in, and for a chart to load its engine and draw. */
 const RENDER_DELAY_MS = 3000;
 
@@ -67,8 +68,8 @@ async function writeStrip(page: Page, images: Buffer[], filePath: string): Promi
   );
   await page.goto('about:blank');
   await page.setContent(`<style>
-    main { display: flex; gap: 24px; width: max-content }
-    img { width: ${VIEWPORT.width}px; border: 2px solid #6E8F87; border-radius: 28px }
+    main { display: flex; gap: 24px; padding: 4px; width: max-content }
+    img { width: ${VIEWPORT.width}px; outline: 2px solid #6E8F87; border-radius: 28px }
   </style><main>${elements.join('')}</main>`);
   await page.locator('main').screenshot({ path: filePath, omitBackground: true });
 }
