@@ -123,3 +123,12 @@ test('a row of type "Refund" among unsigned spending is money in', () => {
   ];
   expect(parseAmounts(lines, { signConvention: 'positive' })).toEqual([-2.2, 1]);
 });
+
+test('a card repayment among unsigned spending is money in', () => {
+  const lines = [
+    'Date,Details,Amount',
+    '2026-03-14,Kiosk,2.20',
+    '2026-03-15,PAYMENT - THANK YOU,50',
+  ];
+  expect(parseAmounts(lines, { signConvention: 'positive' })).toEqual([-2.2, 50]);
+});

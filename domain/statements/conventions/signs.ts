@@ -14,6 +14,7 @@ const MONEY_IN_WORDS = [
 ];
 
 const MONEY_IN_TYPE = matchWhole('refund, income');
+const CARD_REPAYMENT = /\bpayment\W+(received|thank)/i;
 
 export interface SignFinding extends Finding<SpendingSign> {
   /** Returns null if the file does not say which way the row's money moved. */
@@ -40,10 +41,10 @@ function applyConvention({ value }: Movement, convention: SpendingSign | undefin
   return toDirection(convention === 'positive' ? -value : value);
 }
 
-/** In a list of spending without signs, a cell that says only "Refund" marks the exception. */
+/** In a list of spending without signs, only its words mark a refund or a card's repayment. */
 function getUnsignedDirection(movement: Movement, convention: SpendingSign | undefined): Direction {
-  const isMoneyIn = movement.entry.record.cells.some((cell) =>
-    MONEY_IN_TYPE.test(cell.toLowerCase()),
+  const isMoneyIn = movement.entry.record.cells.some(
+    (cell) => MONEY_IN_TYPE.test(cell.toLowerCase()) || CARD_REPAYMENT.test(cell),
   );
   return isMoneyIn ? 1 : applyConvention(movement, convention);
 }
