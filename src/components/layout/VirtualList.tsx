@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 // FlashList otherwise scrolls to hide a row that is inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are rendered, in points. */
-const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 500;
 
 /**
  * A FlashList that is safe in a hidden container. There every row measures zero, and FlashList
