@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 
 import { useDevice } from '@/device/DeviceContext';
 import type { Account } from '@/sync/account';
@@ -13,18 +13,31 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
+function useHasPainted(): boolean {
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    // A frame's callback runs before that frame is painted, so this waits for the second one.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setHasPainted(true));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return hasPainted;
+}
+
 /** Provides the signed-in account, and syncs it at start, on foreground and on reconnect. */
 export function AccountProvider({ account, children }: AccountProviderProps): ReactElement {
   const { connectivity } = useDevice();
   const { requestSync } = account.synchronizer;
+  // A sync begins by reading the older months, which must not delay the first frame.
+  const hasPainted = useHasPainted();
 
   useEffect(() => {
-    // A sync begins by reading the older months, which must not delay the first frame.
-    const frame = requestAnimationFrame(() => void requestSync());
-    return () => cancelAnimationFrame(frame);
-  }, [requestSync]);
-  useEffect(() => subscribeToForeground(requestSync), [requestSync]);
-  useEffect(() => connectivity.subscribe(requestSync), [connectivity, requestSync]);
+    if (!hasPainted) return;
+    void requestSync();
+    const unsubscribers = [subscribeToForeground(requestSync), connectivity.subscribe(requestSync)];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [connectivity, hasPainted, requestSync]);
 
   return (
     <AccountContext value={account}>
