@@ -152,3 +152,13 @@ describe('a snooze that arrives after an automatic payment does not reopen it', 
     expect(listPendingDays(applyActions(SYNCED_LEDGER, ...actions))).toEqual(pendingDays);
   });
 });
+
+test('a second rollback also removes the payment, though a slow clock made it', () => {
+  const reopened = applyActions(
+    SYNCED_LEDGER,
+    autoPayAt('09:00')(SYNCED_LEDGER),
+    editAmountAt('09:30')(SYNCED_LEDGER),
+  );
+  const ledger = applyActions(reopened, autoPayAt('09:10')(reopened), snoozeAt('09:40')(reopened));
+  expect(listExpenseAmounts(ledger)).toEqual([]);
+});

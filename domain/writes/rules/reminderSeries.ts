@@ -24,8 +24,8 @@ function isAutoPaidAfter({ completedAutomatically, dueAt }: Reminder, instant: I
 function deleteAutomaticPayment(records: RecordSet, reminder: Reminder, deletedAt: Instant): void {
   const table = getPaymentTable(reminder);
   const payment = records.getRow(table, derivePaymentId(reminder));
-  // An automatic write is backdated, so a payment stamped after its creation has been edited.
-  if (isLiveRow<typeof table>(payment) && payment.updatedAt < payment.createdAt) {
+  // Any other amount is one that the user typed, and it stays.
+  if (isLiveRow<typeof table>(payment) && payment.amountMinor === reminder.expectedAmountMinor) {
     deleteWithCascade(records, table, payment.id, deletedAt);
   }
 }
