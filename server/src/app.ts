@@ -1,6 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
-
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -21,11 +18,6 @@ import { createRecordRoutes } from './records/recordRoutes';
 import { WriteService } from './records/WriteService';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
-// Most of a page is random ids, which higher levels barely shrink.
-const FASTEST_COMPRESSION = {
-  level: zlibConstants.Z_BEST_SPEED,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-};
 
 export function createApp(parts: AppParts): Express {
   const { store, logger, corsOrigins = [], trustedProxyCount = 0 } = parts;
@@ -35,7 +27,7 @@ export function createApp(parts: AppParts): Express {
   const app = express();
   app.set('trust proxy', trustedProxyCount);
   app.set('etag', false);
-  app.use(logRequests(logger), helmet(), compression(FASTEST_COMPRESSION));
+  app.use(logRequests(logger), helmet());
   if (corsOrigins.length > 0) {
     app.use(
       cors({ origin: corsOrigins, maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: 'Retry-After' }),

@@ -1,6 +1,5 @@
 import { type IncomingHttpHeaders, type IncomingMessage, request as requestHttp } from 'node:http';
 import { request as requestHttps } from 'node:https';
-import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 
 import type { FieldValues } from '@waypurse/domain/records/schema';
@@ -68,7 +67,7 @@ export class ApiClient {
       const options = { method, path, headers: allHeaders, ca: this.trustedCertificate };
       sendRequest(this.url, options, resolve).on('error', reject).end(body);
     });
-    const received = await buffer(response);
+    const received = Buffer.concat(await response.toArray());
     const bytes = response.headers['content-encoding'] ? gunzipSync(received) : received;
     const isJson = response.headers['content-type']?.startsWith('application/json');
     return {

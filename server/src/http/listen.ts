@@ -1,7 +1,11 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer, type RequestListener } from 'node:http';
+import { createServer as createHttpServer } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
 import { type AddressInfo, isIPv6 } from 'node:net';
+
+import type { Express } from 'express';
+
+import { defineMessageClasses } from './messageClasses';
 
 export interface ListenOptions {
   host: string;
@@ -23,10 +27,11 @@ const DRAIN_TIMEOUT_MS = 25_000;
 const DRAIN_POLL_INTERVAL_MS = 20;
 
 export async function startListening(
-  app: RequestListener,
+  app: Express,
   { host, port, tls }: ListenOptions,
 ): Promise<RunningServer> {
-  const server = tls ? createHttpsServer(tls, app) : createHttpServer(app);
+  const options = { ...defineMessageClasses(app), ...tls };
+  const server = tls ? createHttpsServer(options, app) : createHttpServer(options, app);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server.listen(port, host), 'listening');
   const address = server.address() as AddressInfo;

@@ -9,6 +9,7 @@ import { MAX_BATCH_BYTES } from '@waypurse/domain/writes/write';
 import { json, type Request, type RequestHandler, Router } from 'express';
 
 import { getUserId } from '../auth/requireSession';
+import { compressReply } from '../http/compressReply';
 import { omitEmptyFields, parseJsonBody, parseTextFields, requireObject } from '../http/input';
 import type { PullService } from './PullService';
 import type { WriteService } from './WriteService';
@@ -19,6 +20,8 @@ const PAGE_QUERY = {
   format: field.makeNullable(field.defineEnum(['packed'])),
 };
 const BATCH_QUERY = { rows: field.makeNullable(field.defineEnum(['none'])) };
+
+const parseBatchBody = json({ limit: MAX_BATCH_BYTES });
 
 /** A budget's id is derived, so that a month and category have one limit. */
 function generateId(table: TableName, values: FieldValues): string {
@@ -45,7 +48,7 @@ export function createRecordRoutes(writes: WriteService, pulls: PullService): Ro
     response.json(await pulls.getChanges(getUserId(response)));
   });
 
-  router.post('/batch', json({ limit: MAX_BATCH_BYTES }), async ({ body, query }, response) => {
+  router.post('/batch', parseBatchBody, compressReply, async ({ body, query }, response) => {
     const includeRows = parseTextFields(omitEmptyFields(query), BATCH_QUERY).rows !== 'none';
     response.json(await writes.applyBatch(getUserId(response), body, { includeRows }));
   });
@@ -56,45 +59,41 @@ export function createRecordRoutes(writes: WriteService, pulls: PullService): Ro
   });
 
   for (const table of TABLE_NAMES) {
-    router.get(`/${table}`, async (request, response) => {
-      const { format, ...query } = parseTextFields(omitEmptyFields(request.query), PAGE_QUERY);
-      const userId = getUserId(response);
-      response.json(
-        format === 'packed'
-          ? await pulls.getPackedPage(userId, table, query)
-          : await pulls.getPage(userId, table, query),
+    router
+      .route(`/${table}`)
+      .get(compressReply, async (request, response) => {
+        const { format, ...query } = parseTextFields(omitEmptyFields(request.query), PAGE_QUERY);
+        const userId = getUserId(response);
+        response.json(
+          format === 'packed'
+            ? await pulls.getPackedPage(userId, table, query)
+            : await pulls.getPage(userId, table, query),
+        );
+      })
+      .post(
+        parseJsonBody,
+        handleWrite(({ body }) => {
+          const values = requireObject('body', body);
+          const row = { ...values, id: values.id ?? generateId(table, values) };
+          return { op: 'create', table, row };
+        }),
       );
-    });
 
-    router.post(
-      `/${table}`,
-      parseJsonBody,
-      handleWrite(({ body }) => {
-        const values = requireObject('body', body);
-        return {
-          op: 'create',
-          table,
-          row: { ...values, id: values.id ?? generateId(table, values) },
-        };
-      }),
-    );
-
-    router.put(
-      `/${table}/:id`,
-      parseJsonBody,
-      handleWrite(({ body, params }) => {
-        const row = { ...requireObject('body', body), id: params.id };
-        return { op: 'update', table, row };
-      }),
-    );
-
-    router.delete(
-      `/${table}/:id`,
-      handleWrite(({ params, query }) => {
-        const row = { id: params.id, updatedAt: omitEmptyFields(query).updatedAt };
-        return { op: 'delete', table, row };
-      }),
-    );
+    router
+      .route(`/${table}/:id`)
+      .put(
+        parseJsonBody,
+        handleWrite(({ body, params }) => {
+          const row = { ...requireObject('body', body), id: params.id };
+          return { op: 'update', table, row };
+        }),
+      )
+      .delete(
+        handleWrite(({ params, query }) => {
+          const row = { id: params.id, updatedAt: omitEmptyFields(query).updatedAt };
+          return { op: 'delete', table, row };
+        }),
+      );
   }
 
   return router;
