@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/device/storage';
 
@@ -12,5 +12,6 @@ export const storage: KeyValueStorage = {
     return requestedKeys.map((key, index) => [key, values[index] ?? null]);
   },
   setItem: (key, value) => set(key, value, store),
+  multiSet: (entries) => setMany(entries, store),
   multiRemove: (removedKeys) => delMany([...removedKeys], store),
 };

@@ -1,6 +1,7 @@
 import { type DayRange, getDayOfMonth } from '../calendar/day';
 import { addMonths, type Month } from '../calendar/month';
 import { addToTotal, getOrInsert, memoizeByIdentity } from '../collections/maps';
+import type { Steps } from '../collections/steps';
 import { type CategoryTotals, getUser, type Ledger, type Shard } from '../ledger/ledger';
 import { sumAmounts } from '../money/amount';
 import type { Expense } from '../records/schema';
@@ -48,15 +49,26 @@ const getSplitsByStartDay = memoizeByIdentity<Shard<Expense>, Map<number, Totals
   () => new Map(),
 );
 
+function getShardTotals(ledger: Ledger, shardKey: string, shard: Shard<Expense>): TotalsByMonth {
+  const { monthStartDay } = getUser(ledger);
+  return getOrInsert(getSplitsByStartDay(shard), monthStartDay, () =>
+    splitShard(shardKey as Month, shard, monthStartDay),
+  );
+}
+
+/** Sums one month in each step, after which `getTotalsByMonth` only has to merge the results. */
+export function* prepareTotalsByMonth(ledger: Ledger): Steps<void> {
+  for (const [shardKey, shard] of ledger.tables.expenses) {
+    getShardTotals(ledger, shardKey, shard);
+    yield;
+  }
+}
+
 /** Covers the whole history, on a partial ledger too. */
 export const getTotalsByMonth = memoizeByIdentity((ledger: Ledger): TotalsByMonth => {
-  const { monthStartDay } = getUser(ledger);
   const loadedTotals = new Map<Month, Map<string, number>>();
   for (const [shardKey, shard] of ledger.tables.expenses) {
-    const split = getOrInsert(getSplitsByStartDay(shard), monthStartDay, () =>
-      splitShard(shardKey as Month, shard, monthStartDay),
-    );
-    for (const [month, shardTotals] of split) {
+    for (const [month, shardTotals] of getShardTotals(ledger, shardKey, shard)) {
       if (shardTotals.size === 0) continue;
       const totals = getOrInsert(loadedTotals, month, () => new Map());
       shardTotals.forEach((amount, categoryId) => addToTotal(totals, categoryId, amount));

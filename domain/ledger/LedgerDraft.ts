@@ -105,10 +105,13 @@ export class LedgerDraft implements RecordSet {
   }
 
   putRow(table: TableName, row: StoredRow): void {
-    const previous = this.getRow(table, row.id);
+    const draft = this.getDraftFor(table, row);
+    const shardKey = getStoredShardKey(table, row);
+    // An edited row usually stays in its shard, which spares a search of the others.
+    const previous = draft.shards.get(shardKey)?.get(row.id) ?? this.getRow(table, row.id);
     if (previous)
       this.getDraftFor(table, previous).deleteValue(getStoredShardKey(table, previous), row.id);
-    this.getDraftFor(table, row).setValue(getStoredShardKey(table, row), row.id, row);
+    draft.setValue(shardKey, row.id, row);
   }
 
   toLedger(): Ledger {

@@ -10,14 +10,7 @@ import type { Month } from '../calendar/month';
 import { getMaxAmount, MAX_MAJOR_AMOUNT } from '../money/amount';
 import { isCurrencyCode } from '../money/currency';
 import { formatInteger } from '../text/text';
-
-export interface ValidationContext {
-  today: Day;
-  /** The number of decimals in which the row's amounts are stated. */
-  minorDigits: number;
-}
-
-export type Field<Value> = yup.Schema<Value, yup.AnyObject, unknown, yup.Flags>;
+import { addCheck, defineField, type Field } from './fieldSchema';
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
@@ -34,36 +27,41 @@ function defineString<Value extends string>(
   isValid: (value: string) => boolean,
   normalize: (value: string) => string = (value) => value,
 ): Field<Value> {
-  return yup
+  const schema = yup
     .mixed((value): value is Value => typeof value === 'string')
     .transform((value: unknown) => (typeof value === 'string' ? normalize(value) : value))
     .typeError('Must be text')
-    .required(REQUIRED)
-    .test({ name: 'format', message, skipAbsent: true, test: isValid }) as Field<Value>;
+    .required(REQUIRED) as Field<Value>;
+  const isNormalized = (value: unknown): boolean =>
+    typeof value === 'string' && normalize(value) === value;
+  return addCheck(defineField(schema, isNormalized), message, isValid);
 }
 
 function defineText(maxLength: number): Field<string> {
-  return defineString<string>(
-    'Contains a character that can’t be saved',
-    (value) => !UNSTORABLE_CHARACTERS.test(value),
-  ).test({
-    name: 'length',
-    message: `Must be at most ${formatInteger(maxLength)} characters`,
-    skipAbsent: true,
-    test: (value) => value.length <= maxLength,
-  });
+  return addCheck(
+    defineString<string>(
+      'Contains a character that can’t be saved',
+      (value) => !UNSTORABLE_CHARACTERS.test(value),
+    ),
+    `Must be at most ${formatInteger(maxLength)} characters`,
+    (value) => value.length <= maxLength,
+  );
+}
+
+function defineNumber(typeMessage: string): Field<number> {
+  return defineField(
+    yup.number().strict().typeError(typeMessage).required(REQUIRED),
+    Number.isFinite,
+  );
 }
 
 export function defineInteger(min: number, max: number): Field<number> {
   const message = `Must be a whole number from ${formatInteger(min)} to ${formatInteger(max)}`;
-  return yup
-    .number()
-    .strict()
-    .typeError(message)
-    .required(REQUIRED)
-    .integer(message)
-    .min(min, message)
-    .max(max, message);
+  return addCheck(
+    defineNumber(message),
+    message,
+    (value) => Number.isInteger(value) && value >= min && value <= max,
+  );
 }
 
 export function defineEnum<const Value extends string>(values: readonly Value[]): Field<Value> {
@@ -74,21 +72,16 @@ export function defineEnum<const Value extends string>(values: readonly Value[])
 
 /** An amount in the account's currency. The `isMoney` mark makes a currency change scale it. */
 function defineMoney(message: string, hasValidSign: (value: number) => boolean): Field<number> {
-  return yup
-    .number()
-    .strict()
-    .typeError('Must be a number')
-    .required(REQUIRED)
-    .integer('Must be a whole number of minor units')
-    .test({ name: 'sign', message, skipAbsent: true, test: hasValidSign })
-    .test({
-      name: 'size',
-      message: `Must be at most ${formatInteger(MAX_MAJOR_AMOUNT)}`,
-      skipAbsent: true,
-      test: (value, { options }) =>
-        Math.abs(value) <= getMaxAmount((options.context as ValidationContext).minorDigits),
-    })
-    .meta({ isMoney: true });
+  const integer = addCheck(
+    defineNumber('Must be a number'),
+    'Must be a whole number of minor units',
+    Number.isInteger,
+  );
+  return addCheck(
+    addCheck(integer, message, hasValidSign),
+    `Must be at most ${formatInteger(MAX_MAJOR_AMOUNT)}`,
+    (value, { minorDigits }) => Math.abs(value) <= getMaxAmount(minorDigits),
+  ).meta({ isMoney: true });
 }
 
 /** A field that may be null, and is null when it is left out. */
@@ -101,23 +94,15 @@ export function setDefault<Value>(field: Field<Value>, value: NoInfer<Value>): F
   return field.default(value);
 }
 
-/** Whether `value` is a UUID in lower case, which `id` accepts unchanged. */
-export function isNormalizedId(value: unknown): boolean {
-  return typeof value === 'string' && UUID_PATTERN.test(value);
-}
-
-export const id = defineString<string>('Must be a UUID', isNormalizedId, (value) =>
-  value.toLowerCase(),
+export const id = defineString<string>(
+  'Must be a UUID',
+  (value) => UUID_PATTERN.test(value),
+  (value) => value.toLowerCase(),
 );
 
 export const shortText = defineText(MAX_NAME_LENGTH);
 export const longText = defineText(MAX_NOTE_LENGTH);
-export const name = shortText.test({
-  name: 'blank',
-  message: REQUIRED,
-  skipAbsent: true,
-  test: (value) => value.trim() !== '',
-});
+export const name = addCheck(shortText, REQUIRED, (value) => value.trim() !== '');
 export const note = makeNullable(longText);
 
 export const flag: Field<boolean> = yup
@@ -133,13 +118,11 @@ export function getMaxRecordedDay(today: Day): Day {
 }
 
 /** The day of something that happened. Plans and expiry dates use `day`. */
-export const recordedDay = day.test({
-  name: 'horizon',
-  message: 'Can’t be more than a year from today',
-  skipAbsent: true,
-  test: (value, { options }) =>
-    value <= getMaxRecordedDay((options.context as ValidationContext).today),
-});
+export const recordedDay = addCheck(
+  day,
+  'Can’t be more than a year from today',
+  (value, { today }) => value <= getMaxRecordedDay(today),
+);
 export const month = defineString<Month>('Must be a month, as YYYY-MM', (value) =>
   isDay(`${value}-01`),
 );

@@ -21,6 +21,7 @@ export interface PackedRows {
 }
 
 function packColumn(rows: readonly Row[], field: string): PackedColumn {
+  if (field === 'id') return { values: rows.map(({ id }) => id) };
   const indexByValue = new Map<unknown, number>();
   const indexes = rows.map((row) => {
     const value = getFieldValue(row, field);

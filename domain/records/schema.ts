@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar/instant';
-import type { Field } from './fields';
+import type { Field } from './fieldSchema';
 import type { Link, RowCheck, RowIdentity, TableDefinition } from './tableDefinition';
 import { mapTables, type TableName } from './tableNames';
 import { deviceTokens, dismissals, users } from './tables/account';

@@ -1,6 +1,7 @@
 import type { Day } from '../calendar/day';
 import type { Instant } from '../calendar/instant';
 import * as field from './fields';
+import type { Field } from './fieldSchema';
 import type { TableName } from './tableNames';
 
 export interface RowIdentity {
@@ -21,7 +22,7 @@ export interface RowCheck<Row> {
   isValid(row: Row): boolean;
 }
 
-type Fields<Values> = { [Name in keyof Values]: field.Field<Values[Name]> };
+type Fields<Values> = { [Name in keyof Values]: Field<Values[Name]> };
 
 export interface TableDefinition<Row> {
   fields: Fields<Row>;

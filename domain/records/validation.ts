@@ -1,7 +1,8 @@
 import { ValidationError } from 'yup';
 
 import { getOrInsert } from '../collections/maps';
-import { type Field, id as idField, isNormalizedId, type ValidationContext } from './fields';
+import { id as idField } from './fields';
+import { type Field, isAcceptedUnchanged, type ValidationContext } from './fieldSchema';
 import { type FieldValues, type Row, TABLE_METADATA } from './schema';
 import type { TableName } from './tableNames';
 
@@ -31,7 +32,7 @@ export function isPlainObject(value: unknown): value is FieldValues {
 
 /**
  * Validates untrusted rows. Use one parser for a whole batch: dates, categories and merchants
- * repeat, and it runs yup once for each distinct value of a field.
+ * repeat, and it validates each distinct value of a field once.
  */
 export class RowParser {
   private readonly parsedValues = new Map<Field<unknown>, Map<unknown, unknown>>();
@@ -74,17 +75,23 @@ export class RowParser {
 
   /** @throws RecordError that reports the schema's message under `name`. */
   parseField<Value>(name: string, schema: Field<Value>, value: unknown): Value {
-    // Every row has a new id, so the cache below would not spare yup for these.
-    if (Object.is(schema, idField) && isNormalizedId(value)) return value as Value;
+    // Every row has a new id, so caching one would be wasted.
+    if (Object.is(schema, idField)) return this.validateField(name, schema, value);
+    const parsedValues = getOrInsert(this.parsedValues, schema, () => new Map());
+    return getOrInsert(parsedValues, value, () => this.validateField(name, schema, value)) as Value;
+  }
+
+  private validateField<Value>(name: string, schema: Field<Value>, value: unknown): Value {
+    if (isAcceptedUnchanged(schema, value, this.context)) return value;
     // No field holds an object, and yup mistakes some objects for its own references.
     if (typeof value === 'object' && value !== null) {
       throw new RecordError('invalid_field', { [name]: 'Must not be an object or an array' });
     }
-    const parsedValues = getOrInsert(this.parsedValues, schema, () => new Map());
     try {
-      return getOrInsert(parsedValues, value, () =>
-        schema.validateSync(value, { context: this.context, disableStackTrace: true }),
-      ) as Value;
+      return schema.validateSync(value, {
+        context: this.context,
+        disableStackTrace: true,
+      }) as Value;
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
       throw new RecordError('invalid_field', { [name]: error.message });

@@ -15,13 +15,18 @@ import { reconcileReminderSeries } from './rules/reminderSeries';
 import { deleteLosingSplitParts } from './rules/splitParts';
 import type { Action, RecordReader, RecordSet, Write } from './write';
 
-/** Rules that span several rows. Each runs once, after the last write of an action. */
-const ACTION_RULES = [
-  assertMileageOrder,
-  assertSavingsNotNegative,
-  updateGoalStatuses,
-  reconcileReminderSeries,
-  deleteLosingSplitParts,
+/** A rule that spans several rows. It runs once, after an action that wrote to any of `tables`. */
+interface ActionRule {
+  tables: TableName[];
+  applyRule(records: RecordSet, appliedWrites: readonly AppliedWrite[]): void;
+}
+
+const ACTION_RULES: ActionRule[] = [
+  { tables: ['mileage-logs'], applyRule: assertMileageOrder },
+  { tables: ['savings-goals', 'contributions'], applyRule: assertSavingsNotNegative },
+  { tables: ['savings-goals', 'contributions'], applyRule: updateGoalStatuses },
+  { tables: ['reminders'], applyRule: reconcileReminderSeries },
+  { tables: ['expenses'], applyRule: deleteLosingSplitParts },
 ];
 
 function meetsExpectation(records: RecordReader, { table, row, expect }: Write): boolean {
@@ -112,6 +117,9 @@ export function applyAction(records: RecordSet, action: Action): void {
     (write) =>
       applyWrite(transaction, isWinner ? stampAfterStored(transaction, write) : write) ?? [],
   );
-  for (const applyRule of ACTION_RULES) applyRule(transaction, appliedWrites);
+  for (const { tables, applyRule } of ACTION_RULES) {
+    const isAffected = appliedWrites.some(({ write }) => tables.includes(write.table));
+    if (isAffected) applyRule(transaction, appliedWrites);
+  }
   transaction.commitTo(records);
 }

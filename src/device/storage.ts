@@ -1,8 +1,9 @@
-/** The part of AsyncStorage's interface that the app uses. One `setItem` is atomic. */
+/** The part of AsyncStorage's interface that the app uses. Only the write of one key is atomic. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
+  multiSet(entries: [key: string, value: string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 

@@ -1,5 +1,7 @@
 import type { Cipher, KeyValueStorage } from '@/device/storage';
 
+import { yieldIfBusy } from './scheduling';
+
 const STORAGE_FORMAT_VERSION = 1;
 
 // Android cannot read back a value of about 2 MB or more.
@@ -16,6 +18,14 @@ interface Envelope {
 
 function getKeyPrefix(userId: string): string {
   return `user/${userId}/`;
+}
+
+function isPartKey(key: string): boolean {
+  return key.includes(PART_SEPARATOR);
+}
+
+function getValueKey(key: string): string {
+  return isPartKey(key) ? key.slice(0, key.indexOf(PART_SEPARATOR)) : key;
 }
 
 async function listUserKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
@@ -60,7 +70,7 @@ export class EncryptedStorage {
 
   listNames(namePrefix: string): string[] {
     return [...this.keys]
-      .filter((key) => key.startsWith(this.prefix + namePrefix) && !key.includes(PART_SEPARATOR))
+      .filter((key) => key.startsWith(this.prefix + namePrefix) && !isPartKey(key))
       .map((key) => key.slice(this.prefix.length));
   }
 
@@ -79,22 +89,34 @@ export class EncryptedStorage {
     return value as Value;
   }
 
-  /** Writes to one name must not overlap. */
-  async writeValue(name: string, value: unknown): Promise<void> {
-    const key = this.prefix + name;
-    const envelope: Envelope = { version: STORAGE_FORMAT_VERSION, value };
-    const ciphertext = await this.parts.cipher.encrypt(JSON.stringify(envelope));
-    const oldPartKeys = [...this.keys].filter((other) => other.startsWith(key + PART_SEPARATOR));
-    const isLarge = ciphertext.length > MAX_VALUE_LENGTH;
-    await this.setItem(key, isLarge ? await this.writeParts(key, ciphertext) : ciphertext);
+  writeValue(name: string, value: unknown): Promise<void> {
+    return this.writeValues([[name, value]]);
+  }
+
+  /** A failure may leave any subset of the values written. Writes to one name must not overlap. */
+  async writeValues(values: readonly [name: string, value: unknown][]): Promise<void> {
+    const oldPartKeys = this.listKeys(values.map(([name]) => name)).filter(isPartKey);
+    const entries: [string, string][] = [];
+    for (const [name, value] of values) {
+      if (entries.length > 0) await yieldIfBusy();
+      const key = this.prefix + name;
+      const envelope: Envelope = { version: STORAGE_FORMAT_VERSION, value };
+      const ciphertext = await this.parts.cipher.encrypt(JSON.stringify(envelope));
+      const isLarge = ciphertext.length > MAX_VALUE_LENGTH;
+      entries.push([key, isLarge ? await this.writeParts(key, ciphertext) : ciphertext]);
+    }
+    await this.setEntries(entries);
     await this.removeKeys(oldPartKeys);
   }
 
-  async removeValues(names: readonly string[]): Promise<void> {
+  removeValues(names: readonly string[]): Promise<void> {
+    return this.removeKeys(this.listKeys(names));
+  }
+
+  /** The stored keys of the values `names`, and of their parts. */
+  private listKeys(names: readonly string[]): string[] {
     const valueKeys = new Set(names.map((name) => this.prefix + name));
-    await this.removeKeys(
-      [...this.keys].filter((key) => valueKeys.has(key.split(PART_SEPARATOR)[0] ?? key)),
-    );
+    return [...this.keys].filter((key) => valueKeys.has(getValueKey(key)));
   }
 
   private async readJoined(keys: string[]): Promise<string> {
@@ -108,16 +130,17 @@ export class EncryptedStorage {
     let partList = '';
     for (let offset = 0; offset < ciphertext.length; offset += MAX_VALUE_LENGTH) {
       const partKey = [key, writeId, offset].join(PART_SEPARATOR);
-      await this.setItem(partKey, ciphertext.slice(offset, offset + MAX_VALUE_LENGTH));
+      await this.setEntries([[partKey, ciphertext.slice(offset, offset + MAX_VALUE_LENGTH)]]);
       partList += PARTS_MARKER + partKey;
     }
     return partList;
   }
 
-  private async setItem(key: string, text: string): Promise<void> {
+  private async setEntries(entries: [key: string, text: string][]): Promise<void> {
     this.assertOpen();
-    await this.parts.storage.setItem(key, text);
-    this.keys.add(key);
+    // Recorded first, so that a removal also finds what a failed write has left.
+    for (const [key] of entries) this.keys.add(key);
+    await this.parts.storage.multiSet(entries);
   }
 
   private async removeKeys(keys: string[]): Promise<void> {

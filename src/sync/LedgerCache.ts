@@ -1,13 +1,13 @@
 import type { Instant } from '@waypurse/domain/calendar/instant';
 import type { Month } from '@waypurse/domain/calendar/month';
 import { splitIntoChunks } from '@waypurse/domain/collections/arrays';
-import { getTotalsByMonth } from '@waypurse/domain/expenses/totals';
+import { getTotalsByMonth, prepareTotalsByMonth } from '@waypurse/domain/expenses/totals';
 import type { Ledger, Shard } from '@waypurse/domain/ledger/ledger';
 import type { StoredRow } from '@waypurse/domain/records/schema';
 import type { TableName } from '@waypurse/domain/records/tableNames';
 
 import type { EncryptedStorage } from './EncryptedStorage';
-import { yieldIfBusy } from './scheduling';
+import { runInSlices, yieldIfBusy } from './scheduling';
 import {
   assembleLedger,
   decodeShard,
@@ -36,7 +36,8 @@ interface Manifest extends Omit<CacheState, 'confirmed'> {
 
 const MANIFEST_NAME = 'manifest';
 const SHARD_PREFIX = 'shard/';
-const CONCURRENT_SHARD_COUNT = 6;
+const SHARDS_PER_READ = 6;
+const SHARDS_PER_WRITE = 12;
 
 /**
  * The confirmed rows on disk. A changed shard is written under a new name, and the manifest, which
@@ -71,9 +72,7 @@ export class LedgerCache {
     );
     const unread = needed.filter(({ name }) => !this.loadedShards.has(name));
     // Nothing is on screen during the first read, so it has no input to yield to.
-    for (const chunk of firstLoadedMonth
-      ? [unread]
-      : splitIntoChunks(unread, CONCURRENT_SHARD_COUNT)) {
+    for (const chunk of firstLoadedMonth ? [unread] : splitIntoChunks(unread, SHARDS_PER_READ)) {
       if (!firstLoadedMonth) await yieldIfBusy();
       await Promise.all(chunk.map((shard) => this.loadShard(shard)));
     }
@@ -84,6 +83,7 @@ export class LedgerCache {
     });
     if (loaded.length < needed.length) return null;
     const ledger = assembleLedger(loaded);
+    if (!firstLoadedMonth) await runInSlices(prepareTotalsByMonth(ledger));
     if (!firstLoadedMonth || needed.length === shards.length) return ledger;
 
     const storedTotals = new Map(
@@ -102,10 +102,10 @@ export class LedgerCache {
       name: storedNames.get(located.shard) ?? SHARD_PREFIX + this.createId(),
     }));
     const changed = named.filter(({ shard }) => !storedNames.has(shard));
-    for (const chunk of splitIntoChunks(changed, CONCURRENT_SHARD_COUNT)) {
-      if (changed.length > CONCURRENT_SHARD_COUNT) await yieldIfBusy();
-      await Promise.all(chunk.map((item) => this.storage.writeValue(item.name, encodeShard(item))));
+    for (const chunk of splitIntoChunks(changed, SHARDS_PER_WRITE)) {
+      await this.storage.writeValues(chunk.map((item) => [item.name, encodeShard(item)]));
     }
+    await runInSlices(prepareTotalsByMonth(confirmed));
 
     const manifest: Manifest = {
       ...progress,

@@ -6,10 +6,12 @@ import { EMPTY_LEDGER, type Ledger } from '@waypurse/domain/ledger/ledger';
 import { isDerivedId } from '@waypurse/domain/records/ids';
 
 import type { Cursors, LedgerCache } from './LedgerCache';
+import { Mutex } from './Mutex';
 import { overlayQueue } from './overlay';
 import type { PullState } from './pull';
 import { ledgerQuery, type LedgerState, queueQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
+import { runInSlices } from './scheduling';
 import type { WriteQueue } from './WriteQueue';
 
 // Home compares this period with the three before it, and a period can start in the month before.
@@ -28,8 +30,16 @@ function isIndependentOfHistory(entry: QueueEntry, firstLoadedMonth: Month): boo
   );
 }
 
+/** The visible ledger before and after a commit. */
+interface Preview {
+  before: Ledger;
+  after: Ledger;
+}
+
 /** Keeps one account's confirmed rows and queue, on disk and in React Query. */
 export class LedgerStore {
+  /** Laying a long queue over takes several tasks, during which no other update may publish. */
+  private readonly publishMutex = new Mutex();
   private cursors: Cursors = {};
   private historyLoad: Promise<void> | null = null;
 
@@ -54,38 +64,33 @@ export class LedgerStore {
     await this.queue.loadEntries(manifest?.confirmedEntryIds ?? []);
     const firstMonth = addMonths(getCalendarMonth(today), -EARLIER_MONTHS_AT_START);
     const canDefer = this.queue.entries.every((entry) => isIndependentOfHistory(entry, firstMonth));
-    this.publishState(await this.cache.readLedger(canDefer ? firstMonth : undefined));
+    await this.publishState(await this.cache.readLedger(canDefer ? firstMonth : undefined));
   }
 
   async loadHistory(): Promise<void> {
     if (!this.getState()?.confirmed.partial) return;
     this.historyLoad ??= this.cache
       .readLedger()
-      .then((confirmed) => this.publishState(confirmed))
+      .then((confirmed) => this.publishMutex.runExclusive(() => this.publishState(confirmed)))
       .finally(() => {
         this.historyLoad = null;
       });
     await this.historyLoad;
   }
 
-  /**
-   * Stores new entries. `preview` is the visible ledger before and after them, which spares laying
-   * the whole queue over again unless a pull was stored meanwhile.
-   */
+  /** Stores new entries. Unless it is outdated, `preview` spares laying the queue over again. */
   async appendEntries(
     entries: readonly Omit<QueueEntry, 'sequence'>[],
-    preview: { before: Ledger; after: Ledger },
+    preview: Preview,
     onEntryStored?: (index: number) => Promise<void>,
   ): Promise<void> {
     await this.queue.appendEntries(entries, onEntryStored);
-    const state = this.getState();
-    const isPreviewCurrent = state?.visible === preview.before;
-    this.publishState(state?.confirmed ?? null, isPreviewCurrent ? preview.after : undefined);
+    await this.publishQueueChange(preview);
   }
 
   async rejectEntry(entry: QueueEntry, rejection: ErrorDetail): Promise<RejectedEntry> {
     const rejected = await this.queue.rejectEntry(entry, rejection);
-    this.publishState(this.getState()?.confirmed ?? null);
+    await this.publishQueueChange();
     return rejected;
   }
 
@@ -106,20 +111,30 @@ export class LedgerStore {
   async storePull(pulled: PullState, confirmedEntryIds: string[]): Promise<void> {
     try {
       await this.cache.writeState({ ...pulled, confirmedEntryIds });
-      await this.queue.removeEntries(confirmedEntryIds);
-      this.cursors = pulled.cursors;
-      this.publishState(pulled.confirmed);
+      await this.publishMutex.runExclusive(async () => {
+        await this.queue.removeEntries(confirmedEntryIds);
+        this.cursors = pulled.cursors;
+        await this.publishState(pulled.confirmed);
+      });
     } finally {
       await this.cache.removeUnlistedShards();
     }
   }
 
-  private publishState(confirmed: Ledger | null, visible?: Ledger): void {
-    const { entries } = this.queue;
-    this.queryClient.setQueryData(
-      ledgerQuery.queryKey,
-      confirmed && { confirmed, visible: visible ?? overlayQueue(confirmed, entries) },
-    );
-    this.queryClient.setQueryData(queueQuery.queryKey, entries);
+  private publishQueueChange(preview?: Preview): Promise<void> {
+    return this.publishMutex.runExclusive(() => {
+      const state = this.getState();
+      const visible = state?.visible === preview?.before ? preview?.after : undefined;
+      return this.publishState(state?.confirmed ?? null, visible);
+    });
+  }
+
+  private async publishState(confirmed: Ledger | null, visible?: Ledger): Promise<void> {
+    const state = confirmed && {
+      confirmed,
+      visible: visible ?? (await runInSlices(overlayQueue(confirmed, this.queue.entries))),
+    };
+    this.queryClient.setQueryData(ledgerQuery.queryKey, state);
+    this.queryClient.setQueryData(queueQuery.queryKey, this.queue.entries);
   }
 }

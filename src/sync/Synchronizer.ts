@@ -11,6 +11,7 @@ import { pullChanges, type PullState } from './pull';
 import { pushNextBatch } from './push';
 import { type SyncActivity, syncActivityQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
+import { yieldIfBusy } from './scheduling';
 
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';
@@ -79,6 +80,8 @@ export class Synchronizer {
     this.publishActivity(true);
     try {
       await this.store.loadHistory();
+      // The commit or the history that preceded this is rendered first.
+      await yieldIfBusy();
       await this.pushQueue();
       await this.pullRows();
       this.failure = null;

@@ -1,3 +1,4 @@
+import type { Steps } from '@waypurse/domain/collections/steps';
 import { getUser, type Ledger } from '@waypurse/domain/ledger/ledger';
 import { LedgerDraft } from '@waypurse/domain/ledger/LedgerDraft';
 import { RecordError } from '@waypurse/domain/records/validation';
@@ -6,7 +7,7 @@ import { applyAction } from '@waypurse/domain/writes/applyAction';
 import { getEntryAction, isRejected, type QueueEntry } from './queueEntry';
 
 /** The ledger as the server will hold it once it has applied the pending entries. */
-export function overlayQueue(confirmed: Ledger, entries: readonly QueueEntry[]): Ledger {
+export function* overlayQueue(confirmed: Ledger, entries: readonly QueueEntry[]): Steps<Ledger> {
   const pending = entries.filter((entry) => !isRejected(entry));
   if (pending.length === 0) return confirmed;
   const { minorDigits } = getUser(confirmed);
@@ -18,6 +19,7 @@ export function overlayQueue(confirmed: Ledger, entries: readonly QueueEntry[]):
       // A pull has made the entry invalid. The server will refuse it too, which tells the user.
       if (!(error instanceof RecordError)) throw error;
     }
+    yield;
   }
   return draft.toLedger();
 }

@@ -35,6 +35,11 @@ export class MemoryStorage implements KeyValueStorage {
     this.values.set(key, value);
   }
 
+  async multiSet(entries: [string, string][]) {
+    if (entries.length === 0) throw new Error('AsyncStorage refuses a multiSet without entries');
+    for (const [key, value] of entries) await this.setItem(key, value);
+  }
+
   async multiRemove(keys: readonly string[]) {
     for (const key of keys) {
       this.beforeWrite(key, 'remove');

@@ -18,10 +18,8 @@ export function selectWrites<Table extends TableName>(
   return appliedWrites
     .filter(({ write }) => write.table === table)
     .map((applied) => {
-      const stored = records.getRow(table, applied.write.row.id);
-      return {
-        ...(applied as AppliedWrite<Table>),
-        current: isLiveRow(stored) ? stored : undefined,
-      };
+      const { write, previous } = applied as AppliedWrite<Table>;
+      const stored = records.getRow(table, write.row.id);
+      return { write, previous, current: isLiveRow(stored) ? stored : undefined };
     });
 }

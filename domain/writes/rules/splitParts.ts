@@ -13,6 +13,7 @@ export function deleteLosingSplitParts(
   appliedWrites: readonly AppliedWrite[],
 ): void {
   const writes = selectWrites(records, appliedWrites, 'expenses');
+  if (!writes.some(({ previous, current }) => previous?.splitId ?? current?.splitId)) return;
   const writtenIds = new Set(writes.map(({ write }) => write.row.id));
   const createdIds = new Set(
     writes.filter(({ previous }) => !previous).map(({ write }) => write.row.id),

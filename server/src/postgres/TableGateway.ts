@@ -21,6 +21,12 @@ export interface AccountScope {
   userId: string;
 }
 
+/** A column of nulls is sent empty, because `unnest` pads a shorter array with nulls. */
+function listColumnValues(rows: StoredRow[], field: string): unknown[] {
+  const values = rows.map((row) => getFieldValue(row, field));
+  return values.every((value) => value === null) ? [] : values;
+}
+
 /** Reads and writes the live rows and the tombstones of one synced table. */
 class TableGateway {
   private readonly statements = new Map<string, Statement>();
@@ -83,7 +89,7 @@ class TableGateway {
       queries.buildUpsert(this.table, target, isLive ? this.tombstoneSource : this.liveSource),
     );
     const arrays = Object.fromEntries(
-      target.fields.map((field) => [field, rows.map((row) => getFieldValue(row, field))]),
+      target.fields.map((field) => [field, listColumnValues(rows, field)]),
     );
     await statement.execute(connection, { ...arrays, ids: arrays.id, userId, syncedAt });
   }

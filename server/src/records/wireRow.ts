@@ -7,5 +7,6 @@ import type { SyncedRow } from '../store/store';
 export type WireRow = StoredRow & { userId: string; syncedAt: Instant };
 
 export function toWireRow(userId: string, { row, syncedAt }: SyncedRow): WireRow {
-  return { ...row, userId, syncedAt };
+  // On Node 20, a spread that is followed by new keys gives each result a hidden class of its own.
+  return Object.assign({}, row, { userId, syncedAt });
 }

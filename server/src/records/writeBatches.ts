@@ -1,5 +1,6 @@
 import type { Instant } from '@waypurse/domain/calendar/instant';
-import { RecordError } from '@waypurse/domain/records/validation';
+import { getOrInsert } from '@waypurse/domain/collections/maps';
+import { RecordError, type RowParser } from '@waypurse/domain/records/validation';
 import { applyAction } from '@waypurse/domain/writes/applyAction';
 import { type RecordSet, scaleAction } from '@waypurse/domain/writes/write';
 
@@ -35,15 +36,23 @@ function mapOutcomes<Input, Output>(
   });
 }
 
-function parseActions(batch: Batch, accountDigits: number, now: Instant): Outcome<ParsedAction>[] {
-  const { actions, minorDigits = accountDigits } = batch;
-  if (minorDigits > accountDigits) {
-    throw createFieldError('minorDigits', `Must be at most the account’s ${accountDigits}`);
-  }
-  const parser = createRequestParser(now, minorDigits);
-  return mapOutcomes(actions, (action) =>
-    scaleAction(parseAction(parser, action, now), minorDigits, accountDigits),
-  );
+function parseBatches(
+  batches: Batch[],
+  accountDigits: number,
+  now: Instant,
+): Outcome<Outcome<ParsedAction>[]>[] {
+  const parsersByDigits = new Map<number, RowParser>();
+  return mapOutcomes(batches, ({ actions, minorDigits = accountDigits }) => {
+    if (minorDigits > accountDigits) {
+      throw createFieldError('minorDigits', `Must be at most the account’s ${accountDigits}`);
+    }
+    const parser = getOrInsert(parsersByDigits, minorDigits, () =>
+      createRequestParser(now, minorDigits),
+    );
+    return mapOutcomes(actions, (action) =>
+      scaleAction(parseAction(parser, action, now), minorDigits, accountDigits),
+    );
+  });
 }
 
 function applyParsedAction(
@@ -64,8 +73,7 @@ export async function writeBatches(
   batches: Batch[],
   now: Instant,
 ): Promise<BatchOutcome[]> {
-  const { minorDigits } = transaction.syncState;
-  const parsedBatches = mapOutcomes(batches, (batch) => parseActions(batch, minorDigits, now));
+  const parsedBatches = parseBatches(batches, transaction.syncState.minorDigits, now);
   const validActions = parsedBatches.filter(isAccepted).flat().filter(isAccepted);
 
   const writer = new RecordWriter(transaction, now);
