@@ -12,7 +12,8 @@ export const SAMPLE_LOGIN = { email: 'sample@waypurse.test', password: 'sample-p
 
 async function saveSampleRows(send: Transport, { rows }: SampleBuilder): Promise<void> {
   const action = rows.map(({ table, row }) => ({ op: 'create' as const, table, row }));
-  const [result] = await createSyncApi(send).pushActions({ actions: [action] });
+  const { results } = await createSyncApi(send).pushActions({ actions: [action] });
+  const [result] = results;
   if (result && 'error' in result) {
     throw new Error(`The API refused the sample data: ${JSON.stringify(result.error)}`);
   }

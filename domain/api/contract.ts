@@ -54,8 +54,17 @@ export interface BatchRequest {
 /** With `POST /batch?rows=none`, each `rows` is empty. */
 export type ActionResult = { rows: StoredRow[] } | ErrorResponse;
 
+/** States that a batch stored its rows exactly as they were sent, and changed no other row. */
+export interface BatchReceipt {
+  /** For each table that it wrote to, the newest `syncedAt` before it. */
+  previousStamps: Partial<ChangesResponse>;
+  syncedAt: Instant;
+}
+
 export interface BatchResponse {
   results: ActionResult[];
+  /** Only with `?rows=none`. */
+  receipt?: BatchReceipt;
 }
 
 /** From `GET /changes`: each table's newest `syncedAt`, or null if it never had a row. */

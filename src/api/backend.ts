@@ -1,7 +1,7 @@
 /** The backend as the app sees it. Every call rejects with an ApiError or a NetworkError. */
 import type {
-  ActionResult,
   BatchRequest,
+  BatchResponse,
   ChangesResponse,
   PackedPage,
   SessionResponse,
@@ -25,7 +25,7 @@ export interface AuthApi {
 }
 
 export interface SyncApi {
-  pushActions(batch: BatchRequest): Promise<ActionResult[]>;
+  pushActions(batch: BatchRequest): Promise<BatchResponse>;
   fetchChanges(): Promise<ChangesResponse>;
   fetchPage(table: TableName, since: Instant | null, cursor: string | null): Promise<PackedPage>;
 }

@@ -30,17 +30,15 @@ export function createAuthApi(send: Transport): AuthApi {
 
 export function createSyncApi(send: Transport): SyncApi {
   return {
-    async pushActions(batch) {
-      const { results } = await requestJson<BatchResponse>(send, 'results', {
+    pushActions: (batch) =>
+      requestJson<BatchResponse>(send, 'results', {
         method: 'POST',
         url: '/batch',
-        // The pull that follows a push delivers the stored rows.
+        // The receipt, or else the pull that follows, gives the stored rows.
         params: { rows: 'none' },
         data: batch,
         ...(batch.actions.flat().length > BULK_WRITE_COUNT && { timeout: BULK_TIMEOUT_MS }),
-      });
-      return results;
-    },
+      }),
     fetchChanges: () => requestJson<ChangesResponse>(send, 'expenses', { url: '/changes' }),
     fetchPage: (table, since, cursor) =>
       requestJson<PackedPage>(send, 'packedRows', {

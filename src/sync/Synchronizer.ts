@@ -8,10 +8,11 @@ import { getRetryDelayMs } from './backoff';
 import type { LedgerStore } from './LedgerStore';
 import { Mutex } from './Mutex';
 import { pullChanges, type PullState } from './pull';
-import { pushNextBatch } from './push';
+import { type PushedBatch, pushNextBatch } from './push';
 import { type SyncActivity, syncActivityQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
-import { yieldIfBusy } from './scheduling';
+import { applyReceipts } from './receipts';
+import { runInSlices, yieldIfBusy } from './scheduling';
 
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';
@@ -82,8 +83,7 @@ export class Synchronizer {
       await this.store.loadHistory();
       // The commit or the history that preceded this is rendered first.
       await yieldIfBusy();
-      await this.pushQueue();
-      await this.pullRows();
+      await this.pullRows(await this.pushQueue());
       this.failure = null;
       this.failureCount = 0;
     } catch (error) {
@@ -100,9 +100,12 @@ export class Synchronizer {
       .filter((entry) => !isRejected(entry) && !this.acceptedEntryIds.has(entry.id));
   }
 
-  private async pushQueue(): Promise<void> {
+  private async pushQueue(): Promise<PushedBatch[]> {
+    const batches: PushedBatch[] = [];
     while (!this.isStopped && this.listUnsentEntries().length > 0) {
-      for (const { entry, rejection } of await pushNextBatch(this.api, this.listUnsentEntries())) {
+      const batch = await pushNextBatch(this.api, this.listUnsentEntries());
+      batches.push(batch);
+      for (const { entry, rejection } of batch.outcomes) {
         if (rejection) {
           const rejected = await this.store.rejectEntry(entry, rejection);
           for (const listener of this.rejectionListeners) listener(rejected);
@@ -111,11 +114,13 @@ export class Synchronizer {
         }
       }
     }
+    return batches;
   }
 
-  private async pullRows(): Promise<void> {
+  private async pullRows(pushedBatches: readonly PushedBatch[]): Promise<void> {
     const state = this.store.getPullState();
-    const pulled = await pullChanges(this.api, state);
+    const pushed = await runInSlices(applyReceipts(state, pushedBatches));
+    const pulled = await pullChanges(this.api, pushed);
     if (pulled === state && this.acceptedEntryIds.size === 0) return;
     this.isPullDeferred = this.digitsHoldCount > 0 && changesMinorDigits(state, pulled);
     if (this.isPullDeferred) return;

@@ -1,4 +1,4 @@
-import type { ActionResult, ErrorDetail } from '@waypurse/domain/api/contract';
+import type { BatchReceipt, BatchResponse, ErrorDetail } from '@waypurse/domain/api/contract';
 import { memoizeByIdentity } from '@waypurse/domain/collections/maps';
 import { MAX_BATCH_BYTES } from '@waypurse/domain/writes/write';
 
@@ -12,10 +12,16 @@ const MAX_BATCH_LENGTH = MAX_BATCH_BYTES / 3;
 // Fewer than the server takes, because a request is serialized in one task.
 const WRITES_PER_REQUEST = 2500;
 
-export interface PushOutcome {
+interface PushOutcome {
   entry: QueueEntry;
   /** Null if the server accepted the entry. */
   rejection: ErrorDetail | null;
+}
+
+export interface PushedBatch {
+  /** One for each entry sent. */
+  outcomes: PushOutcome[];
+  receipt: BatchReceipt | undefined;
 }
 
 // Offline, each commit tries the whole queue again.
@@ -36,18 +42,15 @@ function selectBatch(entries: readonly QueueEntry[]): QueueEntry[] {
   return batch;
 }
 
-/**
- * Sends the head of `entries` in one request, and returns an outcome for each entry sent.
- * Rejects if the request should be repeated later.
- */
+/** Sends the head of `entries` in one request. Rejects if that should be repeated later. */
 export async function pushNextBatch(
   api: SyncApi,
   entries: readonly QueueEntry[],
-): Promise<PushOutcome[]> {
+): Promise<PushedBatch> {
   const batch = selectBatch(entries);
-  let results: ActionResult[];
+  let response: BatchResponse;
   try {
-    results = await api.pushActions({
+    response = await api.pushActions({
       actions: batch.map(({ writes }) => writes),
       minorDigits: batch[0]?.minorDigits,
     });
@@ -55,11 +58,12 @@ export async function pushNextBatch(
     if (!isRefusal(error)) throw error;
     // A refusal of the whole request does not say which entry is at fault, so send one alone.
     if (batch.length > 1) return pushNextBatch(api, batch.slice(0, 1));
-    results = [{ error: error.detail }];
+    response = { results: [{ error: error.detail }] };
   }
-  return batch.map((entry, index) => {
-    const result = results[index];
+  const outcomes = batch.map((entry, index) => {
+    const result = response.results[index];
     if (!result) throw new NetworkError(`/batch has no result for action ${index}`);
     return { entry, rejection: 'error' in result ? result.error : null };
   });
+  return { outcomes, receipt: response.receipt };
 }

@@ -69,7 +69,8 @@ export class TestAccount {
   }
 
   private async pushAction(action) {
-    const [result] = await createSyncApi(this.send).pushActions({ actions: [action] });
+    const { results } = await createSyncApi(this.send).pushActions({ actions: [action] });
+    const [result] = results;
     if ('error' in result) throw new Error(`The API refused: ${JSON.stringify(result.error)}`);
   }
 }

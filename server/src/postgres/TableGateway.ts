@@ -1,4 +1,5 @@
 import type { Instant } from '@waypurse/domain/calendar/instant';
+import { splitIntoChunks } from '@waypurse/domain/collections/arrays';
 import { getOrInsert } from '@waypurse/domain/collections/maps';
 import {
   createTombstone,
@@ -20,6 +21,9 @@ export interface AccountScope {
   connection: Connection;
   userId: string;
 }
+
+// The statements are pipelined, so PostgreSQL executes one while the next is serialized.
+const ROWS_PER_UPSERT = 250;
 
 /** A column of nulls is sent empty, because `unnest` pads a shorter array with nulls. */
 function listColumnValues(rows: StoredRow[], field: string): unknown[] {
@@ -88,10 +92,13 @@ class TableGateway {
     const statement = this.getStatement(isLive ? 'put' : 'delete', () =>
       queries.buildUpsert(this.table, target, isLive ? this.tombstoneSource : this.liveSource),
     );
-    const arrays = Object.fromEntries(
-      target.fields.map((field) => [field, listColumnValues(rows, field)]),
-    );
-    await statement.execute(connection, { ...arrays, ids: arrays.id, userId, syncedAt });
+    const upserts = splitIntoChunks(rows, ROWS_PER_UPSERT).map((chunk) => {
+      const arrays = Object.fromEntries(
+        target.fields.map((field) => [field, listColumnValues(chunk, field)]),
+      );
+      return statement.execute(connection, { userId, syncedAt, ids: arrays.id, ...arrays });
+    });
+    await Promise.all(upserts);
   }
 
   private async selectRows(
@@ -99,7 +106,7 @@ class TableGateway {
     statement: Statement,
     placeholders: Record<string, unknown>,
   ): Promise<SyncedRow[]> {
-    const results = await statement.execute(connection, { ...placeholders, userId });
+    const results = await statement.execute(connection, { userId, ...placeholders });
     return results.map((columnValues) => this.decodeRow(columnValues));
   }
 

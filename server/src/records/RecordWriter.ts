@@ -12,6 +12,8 @@ import { LoadingReader } from './LoadingReader';
 export class RecordWriter {
   /** Later than every stamp of the account. The account's lock makes stamps commit in order. */
   readonly syncedAt: Instant;
+  /** What `writeChanges` stored. */
+  changedRows: RecordOverlay['changedRows'] = new Map();
   private readonly reader: LoadingReader;
 
   constructor(
@@ -44,7 +46,8 @@ export class RecordWriter {
       result = applyRules(overlay);
     } while (await this.reader.loadMisses());
 
-    for (const [table, rowsById] of overlay.changedRows) {
+    this.changedRows = overlay.changedRows;
+    for (const [table, rowsById] of this.changedRows) {
       const rows = [...rowsById.values()];
       await this.transaction.putRows(table, rows, this.syncedAt);
       await this.deleteOrphanedFiles(table, rows);

@@ -12,7 +12,7 @@ import { GroupQueue } from './GroupQueue';
 import { type Batch, parseBatch } from './parseBatch';
 import { RecordWriter } from './RecordWriter';
 import { toWireRow, type WireRow } from './wireRow';
-import { type BatchOutcome, writeBatches } from './writeBatches';
+import { type BatchOutcome, writeBatches, type WrittenBatch } from './writeBatches';
 
 export class WriteService {
   /** An account's concurrent requests share a transaction instead of each waiting for its lock. */
@@ -33,13 +33,14 @@ export class WriteService {
     request: unknown,
     { includeRows = true } = {},
   ): Promise<BatchResponse> {
-    const outcomes = await this.runBatch(userId, request);
-    const results = outcomes.map((outcome) =>
+    const batch = parseBatch(request, { needsReceipt: !includeRows });
+    const { actions, receipt } = await this.runBatch(userId, batch);
+    const results = actions.map((outcome) =>
       outcome instanceof RecordError
         ? ApiError.fromRecordError(outcome).toResponse()
         : { rows: includeRows ? outcome.map((synced) => toWireRow(userId, synced)) : [] },
     );
-    return { results };
+    return { results, receipt };
   }
 
   /**
@@ -51,8 +52,8 @@ export class WriteService {
     write: Omit<WireWrite, 'expect'>,
     minorDigits?: number,
   ): Promise<WireRow> {
-    const outcomes = await this.runBatch(userId, { actions: [[write]], minorDigits });
-    const [outcome] = outcomes.flat();
+    const batch = parseBatch({ actions: [[write]], minorDigits });
+    const [outcome] = (await this.runBatch(userId, batch)).actions.flat();
     if (outcome instanceof RecordError) throw outcome;
     // An accepted write without `expect` always leaves a row or a tombstone.
     return toWireRow(userId, outcome as SyncedRow);
@@ -77,8 +78,8 @@ export class WriteService {
     });
   }
 
-  private async runBatch(userId: string, request: unknown): Promise<(SyncedRow[] | RecordError)[]> {
-    const outcome = await this.queue.runJob(userId, parseBatch(request));
+  private async runBatch(userId: string, batch: Batch): Promise<WrittenBatch> {
+    const outcome = await this.queue.runJob(userId, batch);
     if (outcome instanceof RecordError) throw outcome;
     return outcome;
   }

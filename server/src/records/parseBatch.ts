@@ -10,6 +10,7 @@ export interface Batch {
   actions: unknown[];
   minorDigits: number | undefined;
   writeCount: number;
+  needsReceipt: boolean;
 }
 
 const MINOR_DIGITS_SCHEMA = defineInteger(0, MAX_MINOR_DIGITS);
@@ -20,7 +21,7 @@ function parseMinorDigits(input: unknown): number | undefined {
   throw createFieldError('minorDigits', `Must be a whole number from 0 to ${MAX_MINOR_DIGITS}`);
 }
 
-export function parseBatch(body: unknown): Batch {
+export function parseBatch(body: unknown, { needsReceipt = false } = {}): Batch {
   const { actions, minorDigits } = requireObject('body', body);
   if (!Array.isArray(actions)) throw createFieldError('actions', 'Must be an array of actions');
 
@@ -31,5 +32,5 @@ export function parseBatch(body: unknown): Batch {
     const message = `actions: Must hold at most ${MAX_BATCH_WRITES} writes, got ${writeCount}`;
     throw new ApiError(413, 'too_large', message);
   }
-  return { actions, minorDigits: parseMinorDigits(minorDigits), writeCount };
+  return { actions, minorDigits: parseMinorDigits(minorDigits), writeCount, needsReceipt };
 }
