@@ -1,11 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
+import { IconSet } from '@/themes/IconSet';
 import type { ColorRole } from '@/themes/palettes';
 import { useTheme } from '@/themes/ThemeContext';
 import { iconSize } from '@/themes/tokens';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -17,18 +17,11 @@ interface IconProps {
 
 /** Narrows a stored icon name, which another client may have written, to one that the font has. */
 export function toIconName(name: string): IconName {
-  return Object.hasOwn(MaterialCommunityIcons.glyphMap, name) ? (name as IconName) : 'tag';
+  return Object.hasOwn(IconSet.glyphMap, name) ? (name as IconName) : 'tag';
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 'md', color = 'text', tint }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={iconSize[size]}
-      color={tint ?? colors[color]}
-    />
-  );
+  return <IconSet aria-hidden name={name} size={iconSize[size]} color={tint ?? colors[color]} />;
 }

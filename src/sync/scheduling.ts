@@ -13,8 +13,8 @@ export async function yieldIfBusy(): Promise<void> {
 
 export async function runInSlices<Result>(steps: Steps<Result>): Promise<Result> {
   for (;;) {
+    await yieldIfBusy();
     const step = steps.next();
     if (step.done) return step.value;
-    await yieldIfBusy();
   }
 }
