@@ -8,7 +8,7 @@ import type { Device } from '@/device/device';
 import { App } from '../app/App';
 import { getApiUrl } from './browser/apiUrl';
 import { biometrics } from './browser/biometrics';
-import { loadChartEngine } from './browser/chartEngine';
+import { loadChartEngine, scheduleChartPrefetch } from './browser/chartEngine';
 import { connectivity } from './browser/connectivity';
 import { cryptography } from './browser/cryptography';
 import { DayPicker } from './browser/DayPicker';
@@ -46,3 +46,4 @@ function BrowserApp(): ReactNode {
 }
 
 registerRootComponent(BrowserApp);
+scheduleChartPrefetch();

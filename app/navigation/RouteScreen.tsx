@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ComponentType, createElement, type ReactNode } from 'react';
+import { type ComponentType, createElement, type ReactNode, useDeferredValue } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
@@ -28,8 +28,11 @@ export function RouteScreen({ definition, params }: RouteScreenProps): ReactNode
 /** A `RouteScreen` with a ledger of its own, so that a hidden screen never delays the visible one. */
 export function LedgerRouteScreen(props: RouteScreenProps): ReactNode {
   const isFocused = useIsFocused();
+  // Navigation state updates synchronously, so this moves a preloaded screen's mount to the background.
+  const isMounted = useDeferredValue(true, isFocused);
+  if (!isMounted && !isFocused) return null;
   return (
-    <LedgerProvider isActive={isFocused}>
+    <LedgerProvider isDeferred={!isFocused}>
       <HistoryGate {...props} />
     </LedgerProvider>
   );

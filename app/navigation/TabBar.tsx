@@ -12,12 +12,14 @@ import { borderWidth, motion, radius, shadow, size, spacing } from '@/themes/tok
 
 import { TAB_ROUTES } from '../routes/index';
 import { TabButton } from './TabButton';
+import { usePreloading } from './usePreloading';
 
 /** The tabs, half on each side of the button that adds an expense. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useDevice();
   const isKeyboardVisible = useIsKeyboardVisible();
+  usePreloading(navigation);
   if (isKeyboardVisible) return null;
 
   function selectTab(index: number): void {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { LockProvider } from '@/auth/LockProvider';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AccountProvider } from '@/data/AccountProvider';
-import { LedgerProvider } from '@/data/LedgerProvider';
+import { LedgerProvider, useHasLedger } from '@/data/LedgerProvider';
 import { NotificationRunner } from '@/notifications/NotificationRunner';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
 import { UploadRunner } from '@/screens/documents/UploadRunner';
@@ -14,7 +14,6 @@ import type { Account } from '@/sync/account';
 import { SIGNED_IN_LINKING } from '../navigation/linking';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { SignedInNavigator } from '../navigation/navigators';
-import { ModulePreloader } from './ModulePreloader';
 import { SheetHistoryGate } from './SheetHistoryGate';
 import { UnlockedServices } from './UnlockedServices';
 
@@ -29,20 +28,28 @@ export function SignedInApp({ account, isPasswordVerified }: SignedInAppProps): 
     <LockProvider userId={account.userId} isPasswordVerified={isPasswordVerified}>
       <LockGate>
         <AccountProvider account={account}>
-          <LedgerProvider fallback={<FirstSyncScreen />}>
-            <NavigationRoot linking={SIGNED_IN_LINKING}>
-              <OverlayHost Gate={SheetHistoryGate}>
-                <SignedInNavigator />
-              </OverlayHost>
-              <UnlockedServices />
-            </NavigationRoot>
-            <NotificationRunner />
-            <AutoPayRunner />
-            <ModulePreloader />
-          </LedgerProvider>
+          <LedgerGate />
           <UploadRunner />
         </AccountProvider>
       </LockGate>
     </LockProvider>
+  );
+}
+
+function LedgerGate(): ReactNode {
+  if (!useHasLedger()) return <FirstSyncScreen />;
+  return (
+    <>
+      <NavigationRoot linking={SIGNED_IN_LINKING}>
+        <OverlayHost Gate={SheetHistoryGate}>
+          <SignedInNavigator />
+        </OverlayHost>
+        <UnlockedServices />
+      </NavigationRoot>
+      <LedgerProvider isDeferred>
+        <NotificationRunner />
+        <AutoPayRunner />
+      </LedgerProvider>
+    </>
   );
 }

@@ -6,22 +6,26 @@ import { ledgerQuery, type LedgerState } from '@/sync/queries';
 const LedgerContext = createContext<LedgerState | null>(null);
 
 interface LedgerProviderProps {
-  /** False for a screen that is hidden. It then re-renders at low priority, after the visible one. */
-  isActive?: boolean;
-  /** Shown while the phone has no ledger: before the first pull, or if its cache was damaged. */
-  fallback?: ReactNode;
+  /** Re-renders `children` at low priority, after the focused screen has shown the change. */
+  isDeferred: boolean;
   children: ReactNode;
 }
 
-export function LedgerProvider({
-  isActive = true,
-  fallback,
-  children,
-}: LedgerProviderProps): ReactNode {
+/** Do not nest these: React would re-render the inner one's consumers whenever the outer changes. */
+export function LedgerProvider({ isDeferred, children }: LedgerProviderProps): ReactNode {
   const latestState = useQuery(ledgerQuery).data;
   const deferredState = useDeferredValue(latestState);
-  const state = isActive ? latestState : deferredState;
-  return state ? <LedgerContext value={state}>{children}</LedgerContext> : fallback;
+  const state = isDeferred ? deferredState : latestState;
+  return state && <LedgerContext value={state}>{children}</LedgerContext>;
+}
+
+/** False before the first pull, and while a damaged cache is fetched again. */
+export function useHasLedger(): boolean {
+  return useQuery({ ...ledgerQuery, select: Boolean }).data ?? false;
+}
+
+export function useIsHistoryLoaded(): boolean {
+  return useQuery({ ...ledgerQuery, select: (state) => !state?.confirmed.partial }).data ?? false;
 }
 
 export function useLedgerState(): LedgerState {

@@ -11,7 +11,6 @@ import { overlayQueue } from './overlay';
 import type { PullState } from './pull';
 import { ledgerQuery, type LedgerState, queueQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
-import { runInSlices } from './scheduling';
 import type { WriteQueue } from './WriteQueue';
 
 // Home compares this period with the three before it, and a period can start in the month before.
@@ -132,7 +131,7 @@ export class LedgerStore {
   private async publishState(confirmed: Ledger | null, visible?: Ledger): Promise<void> {
     const state = confirmed && {
       confirmed,
-      visible: visible ?? (await runInSlices(overlayQueue(confirmed, this.queue.entries))),
+      visible: visible ?? (await overlayQueue(confirmed, this.queue.entries)),
     };
     this.queryClient.setQueryData(ledgerQuery.queryKey, state);
     this.queryClient.setQueryData(queueQuery.queryKey, this.queue.entries);

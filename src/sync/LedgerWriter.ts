@@ -1,6 +1,7 @@
 import { getLocalDay } from '@waypurse/domain/calendar/day';
 import { toInstant } from '@waypurse/domain/calendar/instant';
 import { splitIntoChunks } from '@waypurse/domain/collections/arrays';
+import { prepareTotalsByMonth } from '@waypurse/domain/expenses/totals';
 import { getUser, type Ledger } from '@waypurse/domain/ledger/ledger';
 import { LedgerDraft } from '@waypurse/domain/ledger/LedgerDraft';
 import { RowParser } from '@waypurse/domain/records/validation';
@@ -11,7 +12,7 @@ import { MAX_BATCH_WRITES } from '@waypurse/domain/writes/write';
 import type { LedgerStore } from './LedgerStore';
 import { Mutex } from './Mutex';
 import { getEntryAction, type QueueEntry, type RejectedEntry, serializeAction } from './queueEntry';
-import { yieldIfBusy } from './scheduling';
+import { runInSlices, yieldIfBusy } from './scheduling';
 
 const WRITES_PER_JOB_ENTRY = 500;
 
@@ -92,12 +93,15 @@ export class LedgerWriter {
     const entries: Omit<QueueEntry, 'sequence'>[] = [];
     for (const [index, chunk] of chunks.entries()) {
       const action = buildAction(draft, chunk, now, parser);
+      if (job) await yieldIfBusy();
       applyAction(draft, action);
       const id = job && index === chunks.length - 1 ? job.lastEntryId : createId();
       entries.push({ id, label, writes: serializeAction(action), minorDigits, job });
       await finishStep(index);
     }
-    await store.appendEntries(entries, { before, after: draft.toLedger() }, (index) =>
+    const after = draft.toLedger();
+    if (job) await runInSlices(prepareTotalsByMonth(after));
+    await store.appendEntries(entries, { before, after }, (index) =>
       finishStep(chunks.length + index),
     );
     onCommitted();

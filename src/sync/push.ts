@@ -1,16 +1,15 @@
 import type { BatchReceipt, BatchResponse, ErrorDetail } from '@waypurse/domain/api/contract';
 import { memoizeByIdentity } from '@waypurse/domain/collections/maps';
-import { MAX_BATCH_BYTES } from '@waypurse/domain/writes/write';
+import { MAX_BATCH_WRITES } from '@waypurse/domain/writes/write';
 
 import type { SyncApi } from '@/api/backend';
 import { isRefusal, NetworkError } from '@/api/errors';
 
 import type { QueueEntry } from './queueEntry';
+import { yieldIfBusy } from './scheduling';
 
-// One UTF-16 code unit is at most three bytes of UTF-8.
-const MAX_BATCH_LENGTH = MAX_BATCH_BYTES / 3;
-// Fewer than the server takes, because a request is serialized in one task.
-const WRITES_PER_REQUEST = 2500;
+// Far less than the server takes, because a request is serialized and sent in one task.
+const MAX_BATCH_LENGTH = 400_000;
 
 interface PushOutcome {
   entry: QueueEntry;
@@ -35,7 +34,7 @@ function selectBatch(entries: readonly QueueEntry[]): QueueEntry[] {
   for (const entry of entries) {
     writeCount += entry.writes.length;
     length += getJsonLength(entry);
-    const fits = writeCount <= WRITES_PER_REQUEST && length <= MAX_BATCH_LENGTH;
+    const fits = writeCount <= MAX_BATCH_WRITES && length <= MAX_BATCH_LENGTH;
     if (batch[0] && !(fits && entry.minorDigits === batch[0].minorDigits)) break;
     batch.push(entry);
   }
@@ -48,6 +47,7 @@ export async function pushNextBatch(
   entries: readonly QueueEntry[],
 ): Promise<PushedBatch> {
   const batch = selectBatch(entries);
+  await yieldIfBusy();
   let response: BatchResponse;
   try {
     response = await api.pushActions({

@@ -95,3 +95,24 @@ test('a long list survives a screen pushed over it', async ({ page, phone, accou
   await expect(rows.first()).toBeVisible();
   expect(await rows.count()).toBeLessThan(50);
 });
+
+test.describe('with an expense this month', () => {
+  test.beforeEach(async ({ phone, account }) => {
+    await account.seedRows('expenses', [{ merchant: 'Bakery' }]);
+    await phone.signIn(account);
+  });
+
+  test('the list is rendered behind Home, hidden from a screen reader', async ({ page }) => {
+    await expect(page.getByText('Bakery')).toHaveCount(2);
+    await expect(page.getByRole('button', { name: /^Bakery/ })).toHaveCount(1);
+  });
+
+  test('preloading keeps the filter of a link to the list', async ({ page }) => {
+    await page.clock.install();
+    await page.goto('/expenses?month=2020-03');
+    const monthChip = page.getByRole('button', { name: 'Month: March 2020' });
+    await expect(monthChip).toBeVisible();
+    await page.clock.runFor(1000);
+    await expect(monthChip).toBeVisible();
+  });
+});

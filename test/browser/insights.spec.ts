@@ -52,6 +52,19 @@ test('Insights draws its charts, and releases them beneath a category’s expens
   await expect(page.locator('canvas')).toHaveCount(0);
 });
 
+test('the charts draw with no network once their code has been prefetched', async ({
+  page,
+  phone,
+}) => {
+  const download = page.waitForResponse(/\.wasm$/);
+  await phone.restartApp();
+  await (await download).finished();
+  await page.context().setOffline(true);
+
+  await phone.openTab('Insights');
+  await expect(page.locator('canvas')).toHaveCount(3);
+});
+
 test('the figures follow a custom range', async ({ page, phone }) => {
   await phone.openTab('Insights');
 

@@ -14,7 +14,7 @@ test.beforeEach(async ({ page, phone, account }) => {
   await phone.submitCredentials(account);
   await phone.pressButton('Turn on biometric unlock');
   await phone.pressButton('Match');
-  await expect(page.getByText('Corner Shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Corner Shop/ })).toBeVisible();
 });
 
 test('acceptance check 10: two minutes in the background bring up the unlock prompt', async ({
@@ -26,7 +26,7 @@ test('acceptance check 10: two minutes in the background bring up the unlock pro
   await expect(page.getByRole('region', { name: 'Unlock Waypurse' })).toBeVisible();
   expect(await page.locator('body').ariaSnapshot()).not.toContain('£');
   await phone.pressButton('Match');
-  await expect(page.getByText('Corner Shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Corner Shop/ })).toBeVisible();
 });
 
 test('a half-filled form survives the lock, and takes no typing meanwhile', async ({
@@ -68,7 +68,7 @@ test('three failures across a restart require the password', async ({ page, phon
 
   await expect(page.getByText('Enter your password to unlock Waypurse.')).toBeVisible();
   await phone.submitCredentials(account);
-  await expect(page.getByText('Corner Shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Corner Shop/ })).toBeVisible();
 });
 
 test('declining the lock on another phone leaves this one locked', async ({

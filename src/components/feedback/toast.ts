@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -19,13 +20,16 @@ export interface ToastContent {
 
 export function showToast(content: ToastContent): void {
   const needsAttention = content.action !== undefined || content.tone === 'negative';
-  Toast.show({
-    props: content,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : BRIEF_DURATION_MS,
-    // Only a mounted ToastHost calls this, so nothing is spoken while the app is locked.
-    onShow: () =>
-      AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`),
-  });
+  // The change that it reports is painted first.
+  startTransition(() =>
+    Toast.show({
+      props: content,
+      visibilityTime: needsAttention ? LONG_DURATION_MS : BRIEF_DURATION_MS,
+      // Only a mounted ToastHost calls this, so nothing is spoken while the app is locked.
+      onShow: () =>
+        AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`),
+    }),
+  );
 }
 
 export function hideToast(): void {

@@ -1,9 +1,13 @@
 import { type FormikConfig, type FormikErrors, getIn, setIn, useFormik } from 'formik';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { describeFailure } from '../feedback/failure';
+import { useDelayedFlag } from '../useDelayedFlag';
 import type { Form, TypedText } from './FormContext';
+
+/** A local save ends sooner, and so is not delayed by re-rendering every field. */
+const SPINNER_DELAY_MS = 150;
 
 interface FormOptions<Values> extends Pick<FormikConfig<Values>, 'validationSchema'> {
   /** Read once. Values have their stored types: an amount is an integer, and blank is null. */
@@ -47,8 +51,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
       }, {}),
   });
   const { errors, setFieldError, setFieldValue, submitForm, validateForm } = formik;
-  // Every field re-renders with it, which must not delay the save itself.
-  const isSubmitting = useDeferredValue(formik.isSubmitting);
+  const isSubmitting = useDelayedFlag(formik.isSubmitting, SPINNER_DELAY_MS);
 
   useEffect(() => {
     // Android's Back hides the keyboard without blurring the input.

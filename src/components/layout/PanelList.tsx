@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/themes/tokens';
@@ -23,6 +24,8 @@ export interface PanelListProps<Item> extends PanelScreenProps {
   /** The sections after the last item. */
   footer?: ReactNode;
   onEndReached?(): void;
+  /** For a list that no tap is waiting for. A preloaded screen's list is always incremental. */
+  isIncremental?: boolean;
 }
 
 /** A `PanelScreen` whose `children` are followed by a virtualized list. */
@@ -35,16 +38,20 @@ export function PanelList<Item>({
   empty,
   footer,
   onEndReached,
+  isIncremental = false,
   panel,
   children,
   ...header
 }: PanelListProps<Item>): ReactNode {
+  const navigation = useNavigation();
+  const [isPreloaded] = useState(() => !navigation.isFocused());
   const paddingBottom = useBottomPadding();
   const itemStyle = [styles.item, { paddingTop: spacing[gap] }];
   return (
     <ScreenFrame>
       <VirtualList
         data={items}
+        isIncremental={isIncremental || isPreloaded}
         renderItem={({ item }) => <View style={itemStyle}>{renderItem(item)}</View>}
         keyExtractor={getKey}
         getItemType={getItemType}

@@ -1,25 +1,30 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useRenderWindow } from './useRenderWindow';
 
 // FlashList otherwise scrolls to hide a row that is inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
-/** How far beyond the viewport rows are rendered, in points. */
-const DRAW_DISTANCE = 500;
+const WITHOUT_END = { ListEmptyComponent: null, ListFooterComponent: null, onEndReached: null };
+
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onLoad' | 'onScroll'> {
+  data: readonly Item[];
+  /** Mounts the visible rows over several tasks, instead of in the first frame. */
+  isIncremental: boolean;
+}
 
 /**
  * A FlashList that is safe in a hidden container. There every row measures zero, and FlashList
  * would render all of them to fill its viewport. So it is unmounted while its container has no
  * size, and returns at the same scroll offset.
  */
-export function VirtualList<Item>(
-  props: Omit<FlashListProps<Item>, 'onLoad' | 'onScroll'>,
-): ReactNode {
+export function VirtualList<Item>({ isIncremental, ...props }: VirtualListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  // The first frame renders only the rows that it shows.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const { itemLimit, drawDistance, extendWindow } = useRenderWindow(isIncremental);
+  const isTruncated = props.data.length > itemLimit;
 
   return (
     <View style={styles.container}>
@@ -37,11 +42,13 @@ export function VirtualList<Item>(
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           onScroll={({ nativeEvent }) => {
             scrollOffsetRef.current = nativeEvent.contentOffset.y;
+            extendWindow();
           }}
           onLoad={() =>
             listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false })
           }
           {...props}
+          {...(isTruncated && { data: props.data.slice(0, itemLimit), ...WITHOUT_END })}
         />
       )}
     </View>

@@ -60,14 +60,12 @@ function OverlayLayer({ overlay, isTop, children }: OverlayLayerProps): ReactNod
   }, [id, isClosing]);
 
   return (
-    <View
-      aria-hidden={!isTop}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
-    >
+    <View aria-hidden={!isTop} collapsable={false} style={StyleSheet.absoluteFill}>
       <SheetContext value={{ isTop, isClosing, close: () => closeOverlay(id) }}>
         <ErrorBoundary FallbackComponent={FailedSheet}>{children}</ErrorBoundary>
       </SheetContext>
+      {/* Absorbs the second tap of a double tap. */}
+      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -80,8 +78,4 @@ function FailedSheet({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // Absorbs the second tap of a double tap, which would otherwise reach what lies beneath.
-  closing: { pointerEvents: 'box-only' },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

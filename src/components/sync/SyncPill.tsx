@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { type SyncStatus, useSyncStatus } from '@/data/sync';
@@ -7,6 +7,7 @@ import { opacity, size } from '@/themes/tokens';
 
 import { Badge, type BadgeProps } from '../Badge';
 import { showToast } from '../feedback/toast';
+import { useDelayedFlag } from '../useDelayedFlag';
 
 /** A usual save syncs sooner than this, so the pill does not flash after each one. */
 const SLOW_SYNC_MS = 1000;
@@ -31,24 +32,11 @@ function describeStatus(
   return isSlow ? { label: 'Syncing', tone: 'positive', icon: 'sync' } : null;
 }
 
-function useIsSlow(isPending: boolean): boolean {
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (!isPending) return;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_SYNC_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [isPending]);
-  return isSlow;
-}
-
 /** The state of sync. It is absent when all is well. */
 export function SyncPill(): ReactNode {
   const navigation = useNavigation();
   const status = useSyncStatus();
-  const badge = describeStatus(status, useIsSlow(status.pendingCount > 0));
+  const badge = describeStatus(status, useDelayedFlag(status.pendingCount > 0, SLOW_SYNC_MS));
   if (!badge) return null;
 
   const handlePress = (): void => {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { useChartPreload } from '@/components/charts/loadCanvases';
 import { PanelScreen } from '@/components/layout/PanelScreen';
 import { StatRow } from '@/components/layout/StatTile';
 import { CopyLimitsOffer } from '@/screens/budgets/CopyLimitsOffer';
@@ -19,7 +18,6 @@ import { SpentTodayTile } from './sections/SpentTodayTile';
 
 /** The daily briefing. It renders during start-up, so a section must accept a partial ledger. */
 export function HomeScreen(): ReactNode {
-  useChartPreload();
   return (
     <PanelScreen
       title={<Greeting />}

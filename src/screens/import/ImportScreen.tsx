@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { NO_EDITS } from '@waypurse/domain/imports/review';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { requestConfirmation } from '@/components/overlays/confirm';
 
@@ -15,7 +15,10 @@ import { useImportFlow } from './useImportFlow';
 export function ImportScreen(): ReactNode {
   const navigation = useNavigation();
   const flow = useImportFlow();
-  const { stage, activity, edits } = flow;
+  const { stage, edits } = flow;
+  // The progress stays on screen while the next step renders in the background.
+  const previousActivity = useDeferredValue(flow.activity);
+  const activity = flow.activity ?? previousActivity;
 
   usePreventRemove(stage.name === 'draft' && edits !== NO_EDITS && !activity, async ({ data }) => {
     const isConfirmed = await requestConfirmation({

@@ -7,18 +7,18 @@ import { requestConfirmation } from '@/components/overlays/confirm';
 import { useCommitJob, useLedger } from '@/data/ledger';
 
 interface ImportUndo {
-  rowCount: number;
   isUndoing: boolean;
   /** Asks first. Resolves with whether the import was undone. */
   undoImport(): Promise<boolean>;
 }
 
 export function useUndoImport(importId: string): ImportUndo {
-  const rowCount = countImportedRows(useLedger(), importId);
+  const ledger = useLedger();
   const commitJob = useCommitJob();
   const [isUndoing, setIsUndoing] = useState(false);
 
   async function undoImport(): Promise<boolean> {
+    const rowCount = countImportedRows(ledger, importId);
     const isConfirmed = await requestConfirmation({
       title: 'Undo this import?',
       message: `The ${formatCount(rowCount, 'row')} that it added will be deleted, with any changes that you made since. You can import the file again.`,
@@ -34,5 +34,5 @@ export function useUndoImport(importId: string): ImportUndo {
     return isUndone;
   }
 
-  return { rowCount, isUndoing, undoImport };
+  return { isUndoing, undoImport };
 }

@@ -96,6 +96,7 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
           </TotalsPanel>
         }
         items={pageItems}
+        isIncremental
         getKey={({ record }) => String(record.rowNumber)}
         getItemType={(item) => ('reason' in item ? 'omitted' : 'planned')}
         renderItem={renderItem}
