@@ -13,7 +13,7 @@ import { type Upload, UPLOADS } from '@/files/UploadQueue';
 import type { Account } from '@/sync/account';
 
 import { useAccount } from './AccountProvider';
-import { useLedger } from './ledger';
+import { useTableLedger } from './LedgerProvider';
 import { useLocalValue } from './localValues';
 
 export type UploadState = Transfer | { status: 'waiting' };
@@ -43,7 +43,7 @@ export function useUploadState(id: string): UploadState | null {
 
 /** The uploaded and queued files of the record that `parent` links to. */
 export function useParentFiles(table: FileTable, parent: object): FileRecord[] {
-  return listParentFiles(useLedger(), useUploads(), table, parent);
+  return listParentFiles(useTableLedger(table), useUploads(), table, parent);
 }
 
 export function useAttachments(parent: AttachmentParent): FileRecord[] {

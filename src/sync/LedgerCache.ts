@@ -103,7 +103,12 @@ export class LedgerCache {
     }));
     const changed = named.filter(({ shard }) => !storedNames.has(shard));
     for (const chunk of splitIntoChunks(changed, SHARDS_PER_WRITE)) {
-      await this.storage.writeValues(chunk.map((item) => [item.name, encodeShard(item)]));
+      const values: [string, EncodedShard][] = [];
+      for (const item of chunk) {
+        await yieldIfBusy();
+        values.push([item.name, encodeShard(item)]);
+      }
+      await this.storage.writeValues(values);
     }
     await runInSlices(prepareTotalsByMonth(confirmed));
 

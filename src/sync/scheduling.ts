@@ -1,6 +1,6 @@
 import type { Steps } from '@waypurse/domain/collections/steps';
 
-const TIME_SLICE_MS = 12;
+const TIME_SLICE_MS = 10;
 
 let sliceStartTime = 0;
 

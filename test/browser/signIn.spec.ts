@@ -25,12 +25,12 @@ test('an account made on one phone signs in on another', async ({
 test('the session and its records survive an offline restart', async ({ page, phone, account }) => {
   await account.seedRows('expenses', [{ merchant: 'Corner Shop' }]);
   await phone.signIn(account);
-  await expect(page.getByText('Corner Shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Corner Shop/ })).toBeVisible();
 
   await phone.goOffline();
   await phone.restartApp();
 
-  await expect(page.getByText('Corner Shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Corner Shop/ })).toBeVisible();
 });
 
 test('returning to the foreground fetches new records', async ({ page, phone, account }) => {
@@ -40,5 +40,5 @@ test('returning to the foreground fetches new records', async ({ page, phone, ac
 
   await phone.setAppState('active');
 
-  await expect(page.getByText('Corner Shop')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Corner Shop/ })).toBeVisible();
 });

@@ -1,18 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Scrim } from '@/components/overlays/Scrim';
-import { SheetContext } from '@/components/overlays/SheetContext';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function pressScrimAfter(delayMs) {
   const onPress = jest.fn();
-  render(
-    <SheetContext value={{ isTop: true, isClosing: false }}>
-      <Scrim onPress={onPress} />
-    </SheetContext>,
-  );
+  render(<Scrim onPress={onPress} />);
   jest.advanceTimersByTime(delayMs);
   fireEvent.press(screen.root);
   return onPress;

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/themes/tokens';
@@ -24,7 +24,7 @@ export interface PanelListProps<Item> extends PanelScreenProps {
   /** The sections after the last item. */
   footer?: ReactNode;
   onEndReached?(): void;
-  /** For a list that no tap is waiting for. A preloaded screen's list is always incremental. */
+  /** For a list that no tap is waiting for. An unfocused screen's list is always incremental. */
   isIncremental?: boolean;
 }
 
@@ -43,20 +43,19 @@ export function PanelList<Item>({
   children,
   ...header
 }: PanelListProps<Item>): ReactNode {
-  const navigation = useNavigation();
-  const [isPreloaded] = useState(() => !navigation.isFocused());
+  const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
   const itemStyle = [styles.item, { paddingTop: spacing[gap] }];
   return (
     <ScreenFrame>
       <VirtualList
         data={items}
-        isIncremental={isIncremental || isPreloaded}
+        isIncremental={isIncremental || !isFocused}
         renderItem={({ item }) => <View style={itemStyle}>{renderItem(item)}</View>}
         keyExtractor={getKey}
         getItemType={getItemType}
         onEndReached={onEndReached}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={4}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <>

@@ -23,7 +23,10 @@ export function VirtualList<Item>({ isIncremental, ...props }: VirtualListProps<
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const { itemLimit, drawDistance, extendWindow } = useRenderWindow(isIncremental);
+  const { itemLimit, drawDistance, extendWindow } = useRenderWindow(
+    props.data.length,
+    isIncremental,
+  );
   const isTruncated = props.data.length > itemLimit;
 
   return (

@@ -6,7 +6,7 @@ const DISTANCE_PER_STEP = 100;
 const FILLED_STEP = 6;
 /** A list that has not been scrolled keeps few rows off screen, since a save re-renders them all. */
 const RESTING_STEP = FILLED_STEP + 1;
-const SCROLLING_STEP = FILLED_STEP + 8;
+const SCROLLING_STEP = FILLED_STEP + 10;
 
 interface RenderWindow {
   /** How many of the items to give the list. */
@@ -21,15 +21,20 @@ interface RenderWindow {
  * FlashList renders new rows in layout effects, which React cannot interrupt. So a list's window
  * grows in small steps, from its visible rows or, if `isIncremental`, from none.
  */
-export function useRenderWindow(isIncremental: boolean): RenderWindow {
-  const [step, setStep] = useState(isIncremental ? 0 : FILLED_STEP);
+export function useRenderWindow(itemCount: number, isIncremental: boolean): RenderWindow {
+  const firstStep = isIncremental ? 0 : FILLED_STEP;
+  const [reachedStep, setReachedStep] = useState(firstStep);
+  const step = Math.max(reachedStep, firstStep);
+  const itemLimit = step < FILLED_STEP ? step * ITEMS_PER_STEP : Infinity;
+  // A short list stays at its step, so that the items which a sync brings are mounted gradually too.
+  const shouldAdvance = step < FILLED_STEP ? itemCount > itemLimit : step < RESTING_STEP;
   useEffect(() => {
-    if (step < RESTING_STEP) startTransition(() => setStep(step + 1));
-  }, [step]);
+    if (shouldAdvance) startTransition(() => setReachedStep(step + 1));
+  }, [shouldAdvance, step]);
 
   return {
-    itemLimit: step < FILLED_STEP ? step * ITEMS_PER_STEP : Infinity,
+    itemLimit,
     drawDistance: Math.max(step - FILLED_STEP, 0) * DISTANCE_PER_STEP,
-    extendWindow: () => setStep(Math.min(step + 1, SCROLLING_STEP)),
+    extendWindow: () => setReachedStep(Math.min(step + 1, SCROLLING_STEP)),
   };
 }

@@ -13,7 +13,7 @@ import { IconTile } from '../IconTile';
 import { Inline, Stack } from '../layout/Stack';
 import { Text } from '../Text';
 import { Scrim } from './Scrim';
-import { useSheet } from './SheetContext';
+import { useSheet, useSheetState } from './SheetContext';
 import { useBackButton } from './useBackButton';
 
 export interface ConfirmOptions {
@@ -40,7 +40,8 @@ export function ConfirmDialog({
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = useDevice();
-  const { isTop, isClosing, close } = useSheet();
+  const { close } = useSheet();
+  const { isTop, isClosing } = useSheetState();
   const isDestructive = tone === 'negative';
 
   function submitAnswer(isConfirmed: boolean): void {

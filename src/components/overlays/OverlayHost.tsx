@@ -14,7 +14,7 @@ import {
   useOverlayStore,
 } from './overlayStore';
 import { Sheet } from './Sheet';
-import { SheetContext } from './SheetContext';
+import { SheetContext, SheetStateContext } from './SheetContext';
 
 interface OverlayHostProps {
   /** Wraps each overlay, to hold it back until what it needs is ready. */
@@ -61,8 +61,10 @@ function OverlayLayer({ overlay, isTop, children }: OverlayLayerProps): ReactNod
 
   return (
     <View aria-hidden={!isTop} collapsable={false} style={StyleSheet.absoluteFill}>
-      <SheetContext value={{ isTop, isClosing, close: () => closeOverlay(id) }}>
-        <ErrorBoundary FallbackComponent={FailedSheet}>{children}</ErrorBoundary>
+      <SheetContext value={{ close: () => closeOverlay(id) }}>
+        <SheetStateContext value={{ isTop, isClosing }}>
+          <ErrorBoundary FallbackComponent={FailedSheet}>{children}</ErrorBoundary>
+        </SheetStateContext>
       </SheetContext>
       {/* Absorbs the second tap of a double tap. */}
       {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}

@@ -5,12 +5,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useTheme } from '@/themes/ThemeContext';
 import { motion, opacity } from '@/themes/tokens';
 
-import { useSheet } from './SheetContext';
+import { useSheetState } from './SheetContext';
 
 /** Dims what lies beneath an overlay. Screen readers use the overlay's own Close or Cancel. */
 export function Scrim({ onPress }: { onPress(): void }): ReactNode {
   const { colors } = useTheme();
-  const { isClosing } = useSheet();
+  const { isClosing } = useSheetState();
   const scrimOpacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.get() }));
 

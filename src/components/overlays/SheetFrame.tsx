@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/themes/ThemeContext';
 import { borderWidth, motion, radius, size, spacing } from '@/themes/tokens';
 
 import { Scrim } from './Scrim';
-import { useSheet } from './SheetContext';
+import { useSheetState } from './SheetContext';
 import { useBackButton } from './useBackButton';
 import { useCloseRequest } from './useCloseRequest';
 
@@ -44,7 +44,7 @@ export function SheetFrame({
   const windowHeight = useWindowDimensions().height;
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   const sheetRef = useRef<BottomSheet>(null);
-  const { isTop, isClosing } = useSheet();
+  const { isTop, isClosing } = useSheetState();
   const requestClose = useCloseRequest(hasUnsavedInput);
 
   useBackButton(isTop, requestClose);

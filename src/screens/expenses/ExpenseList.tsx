@@ -1,4 +1,4 @@
-import { groupExpensesByDay } from '@waypurse/domain/expenses/grouping';
+import { type DayGroup, groupExpensesByDay } from '@waypurse/domain/expenses/grouping';
 import type { Expense } from '@waypurse/domain/records/schema';
 import { type ComponentType, type ReactNode } from 'react';
 
@@ -18,6 +18,21 @@ interface ExpenseListProps
   Row?: ComponentType<{ expense: Expense }>;
 }
 
+/** A day's heading if `expense` is null. */
+interface ListItem {
+  group: DayGroup;
+  expense: Expense | null;
+}
+
+function listItems(groups: readonly DayGroup[]): ListItem[] {
+  const items: ListItem[] = [];
+  for (const group of groups) {
+    items.push({ group, expense: null });
+    for (const expense of group.expenses) items.push({ group, expense });
+  }
+  return items;
+}
+
 /** A `PanelScreen` that ends with any number of expenses, grouped by day. */
 export function ExpenseList({
   expenses,
@@ -25,10 +40,7 @@ export function ExpenseList({
   ...screen
 }: ExpenseListProps): ReactNode {
   const [limit, extendLimit] = usePageLimit();
-  const items = groupExpensesByDay(expenses, limit).flatMap((group) => [
-    { group, expense: null },
-    ...group.expenses.map((expense) => ({ group, expense })),
-  ]);
+  const items = listItems(groupExpensesByDay(expenses, limit));
 
   return (
     <PanelList

@@ -1,13 +1,12 @@
-import { listCategories } from '@waypurse/domain/categories/queries';
 import type { ReactNode } from 'react';
 
 import { FilterChip } from '@/components/controls/FilterChip';
 import { toCategoryOption } from '@/components/controls/option';
 import { useFieldState } from '@/components/forms/FormContext';
-import { useLedger } from '@/data/ledger';
+import { useCategories } from '@/data/ledger';
 
 export function PartCategoryChip({ index }: { index: number }): ReactNode {
-  const options = listCategories(useLedger()).map(toCategoryOption);
+  const options = useCategories().map(toCategoryOption);
   const { value, setValue } = useFieldState<string | null>(`parts.${index}.categoryId`);
   return (
     <FilterChip

@@ -1,4 +1,3 @@
-import { listCategories } from '@waypurse/domain/categories/queries';
 import type { ExpenseFilter } from '@waypurse/domain/expenses/filters';
 import type { LifeEvent } from '@waypurse/domain/records/schema';
 import { compareStrings } from '@waypurse/domain/text/text';
@@ -7,7 +6,7 @@ import type { ReactNode } from 'react';
 import { ChipRow } from '@/components/controls/ChipRow';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { type Option, toCategoryOption } from '@/components/controls/option';
-import { useLedger, useRows } from '@/data/ledger';
+import { useCategories, useRows } from '@/data/ledger';
 
 import { PeriodChip } from '../PeriodChip';
 import { DrillDownChips } from './DrillDownChips';
@@ -50,7 +49,7 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactNode {
-  const categories = listCategories(useLedger());
+  const categories = useCategories();
   const events = useRows('events');
   return (
     <ChipRow>
