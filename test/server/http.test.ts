@@ -84,3 +84,17 @@ test('the request log names the route without its parameters', async () => {
     durationMs: expect.any(Number),
   });
 });
+
+test('a reply may not be sniffed, framed or cached, and loads nothing', async () => {
+  const account = await startWithAccount();
+  expect((await account.send('GET', '/changes')).headers).toMatchObject({
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'cache-control': 'no-store',
+  });
+});
+
+test('a page of rows is compressed', async () => {
+  const account = await startWithAccount();
+  expect((await account.send('GET', '/categories')).headers['content-encoding']).toBe('gzip');
+});

@@ -6,7 +6,7 @@ import {
 } from '@waypurse/domain/api/credentials';
 import { DEFAULT_CURRENCY_CODE } from '@waypurse/domain/money/currency';
 import { currencyCode, setDefault } from '@waypurse/domain/records/fields';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import * as yup from 'yup';
 
 import { parseJsonBody, parseTextFields, requireObject } from '../http/input';
@@ -30,13 +30,12 @@ const RESET_FIELDS = { email: emailSchema, code: resetCodeSchema, password: newP
 const PASSWORD_CHANGE_FIELDS = { password: currentPasswordSchema, newPassword: newPasswordSchema };
 
 /** The routes that need no access token. */
-export function createAuthRoutes(
+export function addAuthRoutes(
+  router: IRouter,
   accounts: AccountService,
   sessions: SessionService,
   resets: PasswordResetService,
-): Router {
-  const router = Router();
-
+): void {
   router.post('/auth/signup', parseJsonBody, async ({ body, ip = '' }, response) => {
     response.json(await accounts.signUp(parseTextFields(body, SIGN_UP_FIELDS), ip));
   });
@@ -66,14 +65,10 @@ export function createAuthRoutes(
       response.sendStatus(204);
     }
   });
-
-  return router;
 }
 
 /** The routes that need an access token and the password. */
-export function createAccountRoutes(accounts: AccountService): Router {
-  const router = Router();
-
+export function addAccountRoutes(router: IRouter, accounts: AccountService): void {
   router.post('/account/password', parseJsonBody, async ({ body }, response) => {
     const { password, newPassword } = parseTextFields(body, PASSWORD_CHANGE_FIELDS);
     await accounts.changePassword(getSession(response), password, newPassword);
@@ -85,6 +80,4 @@ export function createAccountRoutes(accounts: AccountService): Router {
     await accounts.deleteAccount(getSession(response), password);
     response.sendStatus(204);
   });
-
-  return router;
 }

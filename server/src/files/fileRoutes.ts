@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { FileError, type FileErrorCode } from '@waypurse/domain/files/validation';
 import type { FieldValues } from '@waypurse/domain/records/schema';
 import { MAX_FILE_BYTES } from '@waypurse/domain/records/tables/files';
-import { type ErrorRequestHandler, type Request, type Response, Router } from 'express';
+import type { ErrorRequestHandler, IRouter, Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 
 import { getUserId } from '../auth/requireSession';
@@ -49,9 +49,7 @@ const convertFileError: ErrorRequestHandler = (error, _request, _response, next)
   next(ApiError.forField(FILE_ERROR_STATUSES[error.code], error.code, 'file', error.message));
 };
 
-export function createFileRoutes(files: FileService): Router {
-  const router = Router();
-
+export function addFileRoutes(router: IRouter, files: FileService): void {
   router.post('/vehicles/:id/documents', async (request, response) => {
     const { values, content } = await readUpload(request, response);
     const row = { ...values, vehicleId: request.params.id };
@@ -70,5 +68,5 @@ export function createFileRoutes(files: FileService): Router {
     response.attachment().type(mimeType).send(content);
   });
 
-  return router.use(convertFileError);
+  router.use(convertFileError);
 }

@@ -7,6 +7,7 @@ import type { Action, RecordReader, Write } from '@waypurse/domain/writes/write'
 
 import { createFieldError } from '../http/ApiError';
 import { requireObject } from '../http/input';
+import { mergeFields } from './mergeFields';
 
 /** `isUndated` marks a write that came without `updatedAt`, and holds the request's time instead. */
 export type ParsedAction = readonly (Write & { isUndated?: boolean })[];
@@ -47,7 +48,7 @@ function parseWrite(parser: RowParser, input: unknown, now: Instant): ParsedActi
     write.scope == null ? undefined : parser.parseField('scope', SCOPE_SCHEMA, write.scope);
   const sentValues = requireObject('row', write.row);
   const isUndated = sentValues.updatedAt == null;
-  const values: FieldValues = isUndated ? { ...sentValues, updatedAt: now } : sentValues;
+  const values: FieldValues = isUndated ? mergeFields(sentValues, { updatedAt: now }) : sentValues;
 
   if (op === 'delete') {
     const id = parser.parseField('id', field.id, values.id);

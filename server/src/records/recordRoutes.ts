@@ -6,11 +6,12 @@ import { deriveBudgetId } from '@waypurse/domain/records/ids';
 import type { FieldValues } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES, type TableName } from '@waypurse/domain/records/tableNames';
 import { MAX_BATCH_BYTES } from '@waypurse/domain/writes/write';
-import { json, type Request, type RequestHandler, Router } from 'express';
+import { type IRouter, json, type Request, type RequestHandler } from 'express';
 
 import { getUserId } from '../auth/requireSession';
 import { compressReply } from '../http/compressReply';
 import { omitEmptyFields, parseJsonBody, parseTextFields, requireObject } from '../http/input';
+import { mergeFields } from './mergeFields';
 import type { PullService } from './PullService';
 import type { WriteService } from './WriteService';
 
@@ -20,6 +21,9 @@ const PAGE_QUERY = {
   format: field.makeNullable(field.defineEnum(['packed'])),
 };
 const BATCH_QUERY = { rows: field.makeNullable(field.defineEnum(['none'])) };
+
+// Express tries routes in order, and most requests are for expenses.
+const TABLES_IN_MATCH_ORDER = new Set<TableName>(['expenses', ...TABLE_NAMES]);
 
 const parseBatchBody = json({ limit: MAX_BATCH_BYTES });
 
@@ -33,9 +37,7 @@ function generateId(table: TableName, values: FieldValues): string {
   return deriveBudgetId(month, categoryId);
 }
 
-export function createRecordRoutes(writes: WriteService, pulls: PullService): Router {
-  const router = Router();
-
+export function addRecordRoutes(router: IRouter, writes: WriteService, pulls: PullService): void {
   function handleWrite(readWrite: (request: Request) => WireWrite): RequestHandler {
     return async (request, response) => {
       const { minorDigits } = request.query;
@@ -58,7 +60,7 @@ export function createRecordRoutes(writes: WriteService, pulls: PullService): Ro
     response.json(await writes.changeCurrency(getUserId(response), currency));
   });
 
-  for (const table of TABLE_NAMES) {
+  for (const table of TABLES_IN_MATCH_ORDER) {
     router
       .route(`/${table}`)
       .get(compressReply, async (request, response) => {
@@ -74,7 +76,7 @@ export function createRecordRoutes(writes: WriteService, pulls: PullService): Ro
         parseJsonBody,
         handleWrite(({ body }) => {
           const values = requireObject('body', body);
-          const row = { ...values, id: values.id ?? generateId(table, values) };
+          const row = mergeFields(values, { id: values.id ?? generateId(table, values) });
           return { op: 'create', table, row };
         }),
       );
@@ -84,7 +86,7 @@ export function createRecordRoutes(writes: WriteService, pulls: PullService): Ro
       .put(
         parseJsonBody,
         handleWrite(({ body, params }) => {
-          const row = { ...requireObject('body', body), id: params.id };
+          const row = mergeFields(requireObject('body', body), { id: params.id });
           return { op: 'update', table, row };
         }),
       )
@@ -95,6 +97,4 @@ export function createRecordRoutes(writes: WriteService, pulls: PullService): Ro
         }),
       );
   }
-
-  return router;
 }
