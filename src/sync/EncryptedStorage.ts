@@ -98,7 +98,7 @@ export class EncryptedStorage {
     const oldPartKeys = this.listKeys(values.map(([name]) => name)).filter(isPartKey);
     const entries: [string, string][] = [];
     for (const [name, value] of values) {
-      if (entries.length > 0) await yieldIfBusy();
+      await yieldIfBusy();
       const key = this.prefix + name;
       const envelope: Envelope = { version: STORAGE_FORMAT_VERSION, value };
       const ciphertext = await this.parts.cipher.encrypt(JSON.stringify(envelope));

@@ -12,7 +12,7 @@ import { type PushedBatch, pushNextBatch } from './push';
 import { type SyncActivity, syncActivityQuery } from './queries';
 import { isRejected, type QueueEntry, type RejectedEntry } from './queueEntry';
 import { applyReceipts } from './receipts';
-import { runInSlices, yieldIfBusy } from './scheduling';
+import { runInSlices, yieldToEventLoop } from './scheduling';
 
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';
@@ -78,11 +78,11 @@ export class Synchronizer {
   private async runSync(): Promise<boolean> {
     if (this.isStopped) return false;
     clearTimeout(this.retryTimer);
-    this.publishActivity(true);
     try {
       await this.store.loadHistory();
       // The commit or the history that preceded this is rendered first.
-      await yieldIfBusy();
+      await yieldToEventLoop();
+      this.publishActivity(true);
       await this.pullRows(await this.pushQueue());
       this.failure = null;
       this.failureCount = 0;

@@ -42,7 +42,7 @@ export class WriteQueue {
     drafts: readonly Omit<QueueEntry, 'sequence'>[],
     onEntryStored?: (index: number) => Promise<void>,
   ): Promise<void> {
-    const entries = drafts.map((draft) => ({ ...draft, sequence: this.nextSequence++ }));
+    const entries = drafts.map((draft) => ({ sequence: this.nextSequence++, ...draft }));
     for (const [index, entry] of entries.entries()) {
       await this.storage.writeValue(ENTRY_PREFIX + entry.id, entry);
       await onEntryStored?.(index);

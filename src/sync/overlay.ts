@@ -15,8 +15,8 @@ export async function overlayQueue(
   if (pending.length === 0) return confirmed;
   const { minorDigits } = getUser(confirmed);
   const draft = new LedgerDraft(confirmed);
-  for (const [index, entry] of pending.entries()) {
-    if (index > 0) await yieldIfBusy();
+  for (const entry of pending) {
+    await yieldIfBusy();
     try {
       applyAction(draft, getEntryAction(entry, minorDigits));
     } catch (error) {

@@ -28,7 +28,7 @@ interface TablePull {
 async function applyPage(draft: LedgerDraft, table: TableName, page: PackedPage): Promise<void> {
   const rows = [...unpackRows(table, page.packedRows), ...page.tombstones];
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STEP)) {
-    if (chunk.length === ROWS_PER_STEP) await yieldIfBusy();
+    await yieldIfBusy();
     for (const row of chunk) draft.putRow(table, row);
   }
 }

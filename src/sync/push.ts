@@ -6,7 +6,6 @@ import type { SyncApi } from '@/api/backend';
 import { isRefusal, NetworkError } from '@/api/errors';
 
 import type { QueueEntry } from './queueEntry';
-import { yieldIfBusy } from './scheduling';
 
 // Far less than the server takes, because a request is serialized and sent in one task.
 const MAX_BATCH_LENGTH = 400_000;
@@ -47,7 +46,6 @@ export async function pushNextBatch(
   entries: readonly QueueEntry[],
 ): Promise<PushedBatch> {
   const batch = selectBatch(entries);
-  await yieldIfBusy();
   let response: BatchResponse;
   try {
     response = await api.pushActions({

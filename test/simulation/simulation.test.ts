@@ -4,6 +4,12 @@ import { REMINDER_ACTIONS } from './reminderActions';
 import { runHistories } from './runHistories';
 import { SPENDING_ACTIONS } from './userActions';
 
+// The simulation never advances its timers, so a sync must start without one.
+jest.mock('@/sync/scheduling', () => ({
+  ...jest.requireActual('@/sync/scheduling'),
+  yieldToEventLoop: async () => {},
+}));
+
 const HISTORY_COUNT = Number(process.env.HISTORY_COUNT ?? 200);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 // Each seed gives one history of spending and one of reminders.

@@ -42,6 +42,7 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
   const formik = useFormik<Values>({
     ...options,
     initialValues,
+    onSubmit: (values) => options.onSubmit(values).then(() => true),
     validateOnChange: false,
     validateOnBlur: false,
     validate: () =>
@@ -91,13 +92,11 @@ export function useForm<Values extends object>(options: FormOptions<Values>): Fo
   }
 
   async function validateAndSubmit(): Promise<boolean> {
+    // Formik resolves with the result of `onSubmit`, or with undefined if the form is invalid.
+    if (await submitForm()) return true;
     const validationErrors = await validateForm();
-    if (Object.keys(validationErrors).length > 0) {
-      revealFirstError((name) => getMessage(validationErrors, name));
-      return false;
-    }
-    await submitForm();
-    return true;
+    revealFirstError((name) => getMessage(validationErrors, name));
+    return false;
   }
 
   async function submit(): Promise<boolean> {

@@ -48,12 +48,15 @@ export function SheetFrame({
   const requestClose = useCloseRequest(hasUnsavedInput);
 
   useBackButton(isTop, requestClose);
+  // A ref, so that closing does not change the props of `BottomSheet`.
+  const isClosingRef = useRef(false);
   useEffect(() => {
+    isClosingRef.current = isClosing;
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);
 
   function handleAnimate(_fromIndex: number, toIndex: number): void {
-    const isSwipedAway = toIndex === -1 && !isClosing;
+    const isSwipedAway = toIndex === -1 && !isClosingRef.current;
     if (!isSwipedAway) return;
     if (hasUnsavedInput) sheetRef.current?.expand();
     void requestClose();

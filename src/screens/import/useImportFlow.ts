@@ -18,7 +18,7 @@ import { useToday } from '@/data/clock';
 import { useCommitJob, useLedger } from '@/data/ledger';
 import { useDevice } from '@/device/DeviceContext';
 import type { PickedFile } from '@/device/files';
-import { runInSlices } from '@/sync/scheduling';
+import { runInSlices, yieldToEventLoop } from '@/sync/scheduling';
 
 const EXPORT_ACCOUNT_NAME = 'Waypurse export';
 
@@ -68,6 +68,7 @@ export function useImportFlow(): ImportFlow {
 
   async function showDraft(file: StatementFile, choices: ImportChoices): Promise<void> {
     setActivity({ label: 'Checking the rows' });
+    await yieldToEventLoop();
     setStage({
       name: 'draft',
       draft: await runInSlices(prepareDraft(ledger, file, choices, today)),
@@ -87,6 +88,7 @@ export function useImportFlow(): ImportFlow {
   async function commitDraft(draft: ImportDraft, plan: ImportPlan): Promise<void> {
     const showProgress = (progress: number): void => setActivity({ label: 'Importing', progress });
     showProgress(0);
+    await yieldToEventLoop();
     const importId = cryptography.createId();
     const changes = await runInSlices(
       buildImportChanges(ledger, { ...draft, plan }, edits, importId),
