@@ -10,7 +10,6 @@ import { StatementError } from './StatementError';
 import type { Table } from './table';
 
 const SAMPLE_LENGTH = 4096;
-const SCAN_LENGTH = SAMPLE_LENGTH / 2;
 const ADVICE = 'Download the statement from your bank as CSV, OFX or QIF.';
 
 /** Each pattern matches the first bytes of a file, read as Latin-1. */
@@ -25,11 +24,11 @@ const UNSUPPORTED_FORMATS: readonly [RegExp, string][] = [
 
 /** chardet takes seconds over a large file, so it gets the part where ASCII first ends. */
 function* selectSample(bytes: Uint8Array): Steps<Uint8Array> {
-  for (let offset = 0; offset < bytes.length; offset += SCAN_LENGTH) {
-    if (bytes.subarray(offset, offset + SCAN_LENGTH).some((byte) => byte > 0x7f)) {
-      return bytes.subarray(offset, offset + SAMPLE_LENGTH);
-    }
+  for (let offset = 0; offset < bytes.length; offset += SAMPLE_LENGTH) {
     yield;
+    if (bytes.subarray(offset, offset + SAMPLE_LENGTH).some((byte) => byte > 0x7f)) {
+      return bytes.subarray(offset, offset + 2 * SAMPLE_LENGTH);
+    }
   }
   return bytes.subarray(0, SAMPLE_LENGTH);
 }
@@ -58,8 +57,7 @@ export function* readTable(bytes: Uint8Array): Steps<Table> {
   const refusal = UNSUPPORTED_FORMATS.find(([pattern]) => pattern.test(signature));
   if (refusal) throw new StatementError(refusal[1]);
 
-  const sample = yield* selectSample(bytes);
-  const encoding = detect(sample);
+  const encoding = detect(yield* selectSample(bytes));
   yield;
   const decoded = decodeText(bytes, encoding);
   yield;

@@ -11,7 +11,7 @@ import { assertByteCount } from '@waypurse/domain/statements/limits';
 import { readTable } from '@waypurse/domain/statements/readTable';
 import { StatementError } from '@waypurse/domain/statements/StatementError';
 import type { StatementTotals } from '@waypurse/domain/statements/totals';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
 import { useExclusiveTask } from '@/components/feedback/useExclusiveTask';
 import { useToday } from '@/data/clock';
@@ -66,9 +66,14 @@ export function useImportFlow(): ImportFlow {
   const { failure, clearFailure, runTask } = useExclusiveTask(() => setActivity(null));
   const [edits, setEdits] = useState(NO_EDITS);
 
+  /** Keeps the change of screen, and the work that follows, out of the task that handles the tap. */
+  function startActivity(started: Activity): Promise<void> {
+    startTransition(() => setActivity(started));
+    return yieldToEventLoop();
+  }
+
   async function showDraft(file: StatementFile, choices: ImportChoices): Promise<void> {
-    setActivity({ label: 'Checking the rows' });
-    await yieldToEventLoop();
+    await startActivity({ label: 'Checking the rows' });
     setStage({
       name: 'draft',
       draft: await runInSlices(prepareDraft(ledger, file, choices, today)),
@@ -78,7 +83,7 @@ export function useImportFlow(): ImportFlow {
   async function openFile(): Promise<void> {
     const pickedFile = await files.pickFile();
     if (!pickedFile) return;
-    setActivity({ label: 'Reading the file' });
+    await startActivity({ label: 'Reading the file' });
     const file = await readFile(pickedFile);
     setEdits(NO_EDITS);
     if (file.table.format === 'export') await showDraft(file, { accountName: EXPORT_ACCOUNT_NAME });
@@ -86,9 +91,9 @@ export function useImportFlow(): ImportFlow {
   }
 
   async function commitDraft(draft: ImportDraft, plan: ImportPlan): Promise<void> {
-    const showProgress = (progress: number): void => setActivity({ label: 'Importing', progress });
-    showProgress(0);
-    await yieldToEventLoop();
+    const label = 'Importing';
+    const showProgress = (progress: number): void => setActivity({ label, progress });
+    await startActivity({ label, progress: 0 });
     const importId = cryptography.createId();
     const changes = await runInSlices(
       buildImportChanges(ledger, { ...draft, plan }, edits, importId),
