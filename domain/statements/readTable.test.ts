@@ -53,6 +53,11 @@ test.each([
   expect(parseAmounts(bytes, { signConvention: 'negative' })).toEqual(expected);
 });
 
+test('a short Windows-1252 file that resembles Shift_JIS keeps its euro sign', () => {
+  const bytes = Buffer.from('22/03/2026\tTFL\t-148,24\x80', 'latin1');
+  expect(parseStatement(bytes).rows).toMatchObject([{ currency: 'EUR' }]);
+});
+
 test('an OFX debit without a minus sign is money out', () => {
   expect(parseAmounts(SGML.replace('POS<', 'DEBIT<').replace('-4,50', '4,50'))).toEqual([-4.5, 90]);
 });

@@ -10,6 +10,7 @@ import { StatementError } from './StatementError';
 import type { Table } from './table';
 
 const SAMPLE_LENGTH = 4096;
+const WARM_UP_LENGTH = 512;
 const ADVICE = 'Download the statement from your bank as CSV, OFX or QIF.';
 
 /** Each pattern matches the first bytes of a file, read as Latin-1. */
@@ -31,6 +32,12 @@ function* selectSample(bytes: Uint8Array): Steps<Uint8Array> {
     }
   }
   return bytes.subarray(0, SAMPLE_LENGTH);
+}
+
+function* detectEncoding(bytes: Uint8Array): Steps<string | null> {
+  // chardet's first call costs as much as a whole sample does, so it gets a step of its own.
+  detect(bytes.subarray(0, WARM_UP_LENGTH));
+  return detect(yield* selectSample(bytes));
 }
 
 function decodeText(bytes: Uint8Array, encoding: string | null): string {
@@ -57,7 +64,7 @@ export function* readTable(bytes: Uint8Array): Steps<Table> {
   const refusal = UNSUPPORTED_FORMATS.find(([pattern]) => pattern.test(signature));
   if (refusal) throw new StatementError(refusal[1]);
 
-  const encoding = detect(yield* selectSample(bytes));
+  const encoding = yield* detectEncoding(bytes);
   yield;
   const decoded = decodeText(bytes, encoding);
   yield;
