@@ -1,4 +1,5 @@
 import type { ErrorDetail, WireWrite } from '@waypurse/domain/api/contract';
+import { getOrInsert } from '@waypurse/domain/collections/maps';
 import { fillDefaults, omitDefaults } from '@waypurse/domain/records/rows';
 import { type Action, scaleAction, type Write } from '@waypurse/domain/writes/write';
 
@@ -28,17 +29,27 @@ export function isRejected(entry: QueueEntry): entry is RejectedEntry {
   return entry.rejection !== undefined;
 }
 
+/** Lets a row keep its identity from its commit to its confirmation, instead of being copied. */
+const actionsByWrites = new WeakMap<WireWrite[], Action>();
+
 export function serializeAction(action: Action): WireWrite[] {
-  return action.map((write) => ({
+  const writes = action.map((write) => ({
     ...write,
     row: write.op === 'delete' ? { ...write.row } : omitDefaults(write.table, write.row),
   }));
+  actionsByWrites.set(writes, action);
+  return writes;
 }
 
 /** The entry's writes as whole rows, with amounts stated in `minorDigits` decimals. */
 export function getEntryAction(entry: QueueEntry, minorDigits: number): Action {
-  const action = entry.writes.map((write) =>
-    write.op === 'delete' ? write : { ...write, row: fillDefaults(write.table, write.row) },
-  ) as Write[];
+  const action = getOrInsert(
+    actionsByWrites,
+    entry.writes,
+    () =>
+      entry.writes.map((write) =>
+        write.op === 'delete' ? write : { ...write, row: fillDefaults(write.table, write.row) },
+      ) as Write[],
+  );
   return scaleAction(action, entry.minorDigits, minorDigits);
 }

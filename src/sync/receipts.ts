@@ -1,10 +1,11 @@
-import { forEachInSteps, type Steps } from '@waypurse/domain/collections/steps';
+import type { Steps } from '@waypurse/domain/collections/steps';
 import { LedgerDraft } from '@waypurse/domain/ledger/LedgerDraft';
-import { fillDefaults } from '@waypurse/domain/records/rows';
+import type { Row } from '@waypurse/domain/records/schema';
 import { TABLE_NAMES } from '@waypurse/domain/records/tableNames';
 
 import type { PullState } from './pull';
 import type { PushedBatch } from './push';
+import { getEntryAction } from './queueEntry';
 
 /**
  * Spares the pull of what this phone has just sent. A batch with a receipt is the only change
@@ -24,10 +25,13 @@ export function* applyReceipts(
     if (tables.some((table) => (cursors[table] ?? null) !== previousStamps[table])) continue;
 
     draft ??= new LedgerDraft(state.confirmed);
-    yield* forEachInSteps(
-      outcomes.flatMap(({ entry }) => entry.writes),
-      ({ table, row }) => draft?.putRow(table, fillDefaults(table, row)),
-    );
+    for (const { entry } of outcomes) {
+      // A batch with a delete gets no receipt, so each row is whole.
+      for (const { table, row } of getEntryAction(entry, entry.minorDigits)) {
+        draft.putRow(table, row as Row);
+      }
+      yield;
+    }
     for (const table of tables) cursors[table] = syncedAt;
   }
   return draft ? { confirmed: draft.toLedger(), cursors } : state;

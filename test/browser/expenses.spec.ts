@@ -96,6 +96,26 @@ test('a long list survives a screen pushed over it', async ({ page, phone, accou
   expect(await rows.count()).toBeLessThan(50);
 });
 
+test('a long list that is preloaded beneath a pushed screen mounts few rows', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.seedRows('expenses', Array(1000).fill({ merchant: 'Bakery' }));
+  await phone.signIn(account);
+  await page.clock.install();
+  await page.goto('/settings');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.clock.runFor(1000);
+
+  await phone.pressButton('Back');
+  await phone.openTab('Expenses');
+
+  const rows = page.getByRole('button', { name: /^Bakery/ });
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(50);
+});
+
 test.describe('with an expense this month', () => {
   test.beforeEach(async ({ phone, account }) => {
     await account.seedRows('expenses', [{ merchant: 'Bakery' }]);

@@ -56,9 +56,10 @@ test('the charts draw with no network once their code has been prefetched', asyn
   page,
   phone,
 }) => {
-  const download = page.waitForResponse(/\.wasm$/);
-  await phone.restartApp();
-  await (await download).finished();
+  await expect(async () => {
+    const download = (await page.requests()).find((request) => request.url().endsWith('.wasm'));
+    await (await download.response()).finished();
+  }).toPass();
   await page.context().setOffline(true);
 
   await phone.openTab('Insights');
