@@ -28,7 +28,7 @@ function changesMinorDigits(before: PullState, after: PullState): boolean {
 export class Synchronizer {
   private readonly mutex = new Mutex();
   private readonly rejectionListeners = new Set<(entry: RejectedEntry) => void>();
-  /** Accepted by the server. They stay queued, and so visible, until a pull has their rows. */
+  /** Accepted by the server. They stay queued, and so visible, until the cache has their rows. */
   private readonly acceptedEntryIds = new Set<string>();
   private queuedRun: Promise<boolean> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
