@@ -96,6 +96,32 @@ test('a long list survives a screen pushed over it', async ({ page, phone, accou
   expect(await rows.count()).toBeLessThan(50);
 });
 
+test('pushing a screen over a long list mounts none of its other rows', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await account.seedRows('timeline-entries', Array(90).fill({ title: 'Chapter' }));
+  await phone.signIn(account);
+  await phone.openTab('Timeline');
+  const peak = await page.evaluateHandle(() => {
+    const state = { rowCount: 0 };
+    new MutationObserver(() => {
+      const rowCount = document.body.textContent.split('Chapter').length - 1;
+      state.rowCount = Math.max(state.rowCount, rowCount);
+    }).observe(document.body, { childList: true, subtree: true });
+    return state;
+  });
+
+  await page
+    .getByRole('button', { name: /Chapter/ })
+    .first()
+    .click();
+
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  expect((await peak.jsonValue()).rowCount).toBeLessThan(50);
+});
+
 test('a long list that is preloaded beneath a pushed screen mounts few rows', async ({
   page,
   phone,

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsPreloaded } from '@/navigation/useIsPreloaded';
 import { spacing } from '@/themes/tokens';
 
 import { Panel } from './Panel';
@@ -24,7 +24,7 @@ export interface PanelListProps<Item> extends PanelScreenProps {
   /** The sections after the last item. */
   footer?: ReactNode;
   onEndReached?(): void;
-  /** For a list that no tap is waiting for. An unfocused screen's list is always incremental. */
+  /** For a list that no tap is waiting for. A preloaded screen's list is always incremental. */
   isIncremental?: boolean;
 }
 
@@ -43,14 +43,15 @@ export function PanelList<Item>({
   children,
   ...header
 }: PanelListProps<Item>): ReactNode {
-  const isFocused = useIsFocused();
+  // A render as a pushed screen hides the list would measure each row as zero, and mount them all.
+  const isPreloaded = useIsPreloaded();
   const paddingBottom = useBottomPadding();
   const itemStyle = [styles.item, { paddingTop: spacing[gap] }];
   return (
     <ScreenFrame>
       <VirtualList
         data={items}
-        isIncremental={isIncremental || !isFocused}
+        isIncremental={isIncremental || isPreloaded}
         renderItem={({ item }) => <View style={itemStyle}>{renderItem(item)}</View>}
         keyExtractor={getKey}
         getItemType={getItemType}
