@@ -24,7 +24,15 @@ interface TestFixtures {
   resetServerClock: void;
 }
 
-function collectErrors(context: BrowserContext, apiUrl: string, errors: string[]) {
+/** Runs in the page. React wraps an error that it recovers from, and Playwright drops the cause. */
+function logErrorCauses() {
+  addEventListener('error', ({ error }) => {
+    if (error?.cause) console.error(`Caused by: ${error.cause.stack}`);
+  });
+}
+
+async function collectErrors(context: BrowserContext, apiUrl: string, errors: string[]) {
+  await context.addInitScript(logErrorCauses);
   context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
   context.on('console', (message) => {
     // Chromium logs every refused or failed API request, including those that the app handles.
@@ -60,7 +68,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   consoleErrors: [
     async ({ context, server }, provide) => {
       const errors: string[] = [];
-      collectErrors(context, server.url, errors);
+      await collectErrors(context, server.url, errors);
       await provide(errors);
       expect(errors, 'errors in the browser console').toEqual([]);
     },
@@ -76,7 +84,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   secondPhone: async ({ browser, server, consoleErrors }, provide) => {
     const context = await browser.newContext();
-    collectErrors(context, server.url, consoleErrors);
+    await collectErrors(context, server.url, consoleErrors);
     await provide(new BrowserPhone(await context.newPage(), server.url));
     await context.unrouteAll({ behavior: 'ignoreErrors' });
     await context.close();
