@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/themes/palettes';
-import { useTheme } from '@/themes/ThemeContext';
+import { createThemedStyles } from '@/themes/ThemeContext';
 import { getMaxFontScale, type TextVariant, typography } from '@/themes/typography';
 
 export interface TextProps extends NativeTextProps {
@@ -17,15 +17,19 @@ const alignStyles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
+
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const defaultColor = variant === 'label' || variant === 'caption' ? 'secondaryText' : 'text';
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         variantStyles[variant],
-        { color: colors[color ?? defaultColor] },
+        colorStyles[color ?? defaultColor],
         align && alignStyles[align],
         style,
       ]}

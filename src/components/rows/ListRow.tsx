@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, Pressable, View } from 'react-native';
 
 import { createThemedStyles } from '@/themes/ThemeContext';
-import { size, spacing } from '@/themes/tokens';
+import { borderWidth, radius, size, spacing } from '@/themes/tokens';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -48,39 +48,54 @@ export function ListRow({
   const { isNarrow, hasLargeText } = useWindowTraits();
   const maxLineCount = isNarrow ? 2 : 1;
   const lineCount = isMultiline || hasLargeText ? undefined : maxLineCount;
-  const content = (
+  const titleText = (
+    <Text variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
+      {title}
+    </Text>
+  );
+  // A fast scroll pays for every view of every row, so a wrapper is rendered only if it is needed.
+  const line = (
     <>
-      <View style={styles.line}>
-        {leading}
-        <View style={styles.body}>
-          <View style={[styles.texts, hasLargeText && styles.fullWidth]}>
+      {leading}
+      <View style={styles.body}>
+        <View style={[styles.texts, hasLargeText && styles.fullWidth]}>
+          {marker ? (
             <View style={styles.titleLine}>
-              <Text variant="rowTitle" numberOfLines={lineCount} style={styles.title}>
-                {title}
-              </Text>
+              {titleText}
               {marker}
             </View>
-            {Boolean(subtitle) && (
-              <Text variant="caption" numberOfLines={lineCount}>
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          {trailing}
+          ) : (
+            titleText
+          )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          )}
         </View>
-        {accessory}
-        {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
+        {trailing}
       </View>
-      {children}
+      {accessory}
+      {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
     </>
   );
+  const hasChildren = Boolean(children);
+  const content = hasChildren ? (
+    <>
+      <View style={styles.line}>{line}</View>
+      {children}
+    </>
+  ) : (
+    line
+  );
+  const rowStyle = [styles.row, !hasChildren && styles.line];
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
       {...accessibility}
     >
       {content}
@@ -109,5 +124,5 @@ const useStyles = createThemedStyles((colors) => ({
   fullWidth: { flexBasis: '100%' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
-  pressed: { backgroundColor: colors.pressed },
+  pressed: { borderRadius: radius.sheet - borderWidth.container, backgroundColor: colors.pressed },
 }));

@@ -24,7 +24,10 @@ interface RowGroupItemProps {
   children: ReactNode;
 }
 
-/** One row's part of a group's outline. A virtualized list uses it directly. */
+/**
+ * One row's part of a group's outline. A virtualized list uses it directly. It does not clip, which
+ * is costly while scrolling, so a row with a background must round its own corners.
+ */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactNode {
   const styles = useStyles();
   return (
@@ -34,7 +37,6 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): 
 
 const useStyles = createThemedStyles((colors) => ({
   item: {
-    overflow: 'hidden',
     borderWidth: borderWidth.container,
     borderTopWidth: 0,
     // Stands in for the top border, so that a list's estimate of every row's height is exact.

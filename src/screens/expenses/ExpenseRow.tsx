@@ -11,7 +11,8 @@ import { openSheet } from '@/components/overlays/overlayStore';
 import { ListRow, type ListRowProps } from '@/components/rows/ListRow';
 import { PendingIcon } from '@/components/sync/PendingIcon';
 import { Text } from '@/components/Text';
-import { useRow, useUser } from '@/data/ledger';
+import { useAttachments } from '@/data/files';
+import { useIsPending, useRow, useUser } from '@/data/ledger';
 import { AttachmentIcon } from '@/screens/documents/AttachmentIcon';
 
 import { ExpenseEditor } from './ExpenseEditor';
@@ -29,6 +30,9 @@ export function ExpenseRow({ expense, detail, ...overrides }: ExpenseRowProps): 
   const category = useRow('categories', expense.categoryId) ?? DEFAULT_CATEGORIES.other;
   const event = useRow('events', expense.eventId);
   const foreign = getForeignAmount(expense, currency);
+  const hasAttachment = useAttachments({ expenseId: id }).length > 0;
+  const isPending = useIsPending('expenses', id);
+  const amount = <Money amountMinor={amountMinor} isInflow={kind === 'refund'} />;
   return (
     <ListRow
       title={merchant ?? category.name}
@@ -42,16 +46,22 @@ export function ExpenseRow({ expense, detail, ...overrides }: ExpenseRowProps): 
       )}
       leading={<CategoryTile category={category} />}
       marker={
-        <>
-          <AttachmentIcon parent={{ expenseId: id }} />
-          <PendingIcon table="expenses" id={id} />
-        </>
+        (hasAttachment || isPending) && (
+          <>
+            {hasAttachment && <AttachmentIcon />}
+            <PendingIcon table="expenses" id={id} />
+          </>
+        )
       }
       trailing={
-        <Stack gap="xxs" align="flex-end">
-          <Money amountMinor={amountMinor} isInflow={kind === 'refund'} />
-          {foreign && <Text variant="caption">{formatForeignAmount(foreign, currency)}</Text>}
-        </Stack>
+        foreign ? (
+          <Stack gap="xxs" align="flex-end">
+            {amount}
+            <Text variant="caption">{formatForeignAmount(foreign, currency)}</Text>
+          </Stack>
+        ) : (
+          amount
+        )
       }
       onPress={() => openSheet(ExpenseEditor, { initial: { id } })}
       {...overrides}

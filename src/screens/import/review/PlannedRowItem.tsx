@@ -77,13 +77,12 @@ export function PlannedRowItem({
           trailing={<Money amountMinor={row.amountMinor} isInflow={kind !== 'expense'} />}
           onPress={() => openSheet(RowSheet, { row, initial: { kind, categoryId }, onEdit })}
         >
-          {row.reviewFlag !== null && (
+          {row.reviewFlag === null ? (
+            !isIncluded && <Text variant="caption">You unticked this row</Text>
+          ) : (
             <Text variant="caption" color="warning">
               {describeReviewFlag(row.reviewFlag, row.date)}
             </Text>
-          )}
-          {row.reviewFlag === null && !isIncluded && (
-            <Text variant="caption">You unticked this row</Text>
           )}
         </ListRow>
       </View>
