@@ -1,8 +1,6 @@
 import { useState } from 'react';
 
 const PAGE_SIZE = 100;
-/** Each extension rebuilds every item, so a long list is extended less often, by more. */
-const GROWTH_FACTOR = 1.02;
 
 /**
  * How many items to give a `PanelList`, which lays out every item that it is given. Call
@@ -12,7 +10,7 @@ export function usePageLimit(): [limit: number, extendLimit: (itemCount: number)
   const [limit, setLimit] = useState(PAGE_SIZE);
 
   function extendLimit(itemCount: number): void {
-    if (itemCount >= limit) setLimit(Math.floor(itemCount * GROWTH_FACTOR) + PAGE_SIZE);
+    if (itemCount >= limit) setLimit(itemCount + PAGE_SIZE);
   }
 
   return [limit, extendLimit];

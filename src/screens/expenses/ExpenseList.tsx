@@ -1,12 +1,12 @@
-import { type DayGroup, groupExpensesByDay } from '@waypurse/domain/expenses/grouping';
 import type { Expense } from '@waypurse/domain/records/schema';
-import { type ComponentType, type ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useMemo } from 'react';
 
 import { PanelList, type PanelListProps } from '@/components/layout/PanelList';
 import type { PanelScreenProps } from '@/components/layout/PanelScreen';
 import { usePageLimit } from '@/components/layout/usePageLimit';
 
 import { ExpenseRow } from './ExpenseRow';
+import { createItemPager } from './list/createItemPager';
 import { DayHeading } from './list/DayHeading';
 import { GroupedExpense } from './list/GroupedExpense';
 
@@ -18,21 +18,6 @@ interface ExpenseListProps
   Row?: ComponentType<{ expense: Expense }>;
 }
 
-/** A day's heading if `expense` is null. */
-interface ListItem {
-  group: DayGroup;
-  expense: Expense | null;
-}
-
-function listItems(groups: readonly DayGroup[]): ListItem[] {
-  const items: ListItem[] = [];
-  for (const group of groups) {
-    items.push({ group, expense: null });
-    for (const expense of group.expenses) items.push({ group, expense });
-  }
-  return items;
-}
-
 /** A `PanelScreen` that ends with any number of expenses, grouped by day. */
 export function ExpenseList({
   expenses,
@@ -40,7 +25,8 @@ export function ExpenseList({
   ...screen
 }: ExpenseListProps): ReactNode {
   const [limit, extendLimit] = usePageLimit();
-  const items = listItems(groupExpensesByDay(expenses, limit));
+  const listItems = useMemo(() => createItemPager(expenses), [expenses]);
+  const items = listItems(limit);
 
   return (
     <PanelList
