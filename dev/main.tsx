@@ -1,4 +1,6 @@
 import './browser/switch.css';
+// FlashList requires the whole index. That is lazy on a phone, but one long task in a browser.
+import 'react-native-web';
 
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';

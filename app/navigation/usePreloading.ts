@@ -3,7 +3,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
-import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { useIsHistoryLoaded } from '@/data/LedgerProvider';
 
@@ -15,9 +16,10 @@ const STEP_INTERVAL_MS = 16;
 
 // With inline requires, the first use of an import evaluates its module.
 const MODULE_LOADERS: (() => unknown)[] = [
-  () => useSharedValue,
   () => withSpring,
+  () => useAnimatedStyle,
   () => FlashList,
+  () => GestureDetector,
   () => BottomSheetView,
   () => useFormik,
   ...TAB_ROUTES.map(({ getScreen }) => getScreen),

@@ -6,6 +6,7 @@ import { useSession, useSessionState } from '@/auth/SessionProvider';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { FONT_SOURCES } from '@/themes/fonts';
 
+import { ReanimatedWarmUp } from './ReanimatedWarmUp';
 import { SignedInApp } from './SignedInApp';
 import { SignedOutApp } from './SignedOutApp';
 
@@ -20,7 +21,7 @@ export function SessionGate(): ReactNode {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  if (!isReady) return null;
+  if (!isReady) return <ReanimatedWarmUp />;
   if (state.status === 'signedIn') {
     return <SignedInApp account={state.account} isPasswordVerified={state.isPasswordVerified} />;
   }

@@ -58,12 +58,12 @@ export function PanelList<Item>({
         onEndReached={onEndReached}
         onEndReachedThreshold={4}
         contentContainerStyle={{ paddingBottom }}
-        ListHeaderComponent={
+        renderHeader={(sectionCount) => (
           <>
-            <Panel {...header}>{panel}</Panel>
-            {children !== undefined && <ScreenBody>{children}</ScreenBody>}
+            <Panel {...header}>{sectionCount >= 1 && panel}</Panel>
+            {sectionCount >= 2 && children !== undefined && <ScreenBody>{children}</ScreenBody>}
           </>
-        }
+        )}
         ListEmptyComponent={empty ? <View style={styles.section}>{empty}</View> : null}
         ListFooterComponent={footer ? <View style={styles.section}>{footer}</View> : null}
       />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRenderWindow } from './useRenderWindow';
@@ -8,9 +8,14 @@ import { useRenderWindow } from './useRenderWindow';
 const SCROLL_ANCHORING = { disabled: true };
 const WITHOUT_END = { ListEmptyComponent: null, ListFooterComponent: null, onEndReached: null };
 
-interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onLoad' | 'onScroll'> {
+interface VirtualListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'ListHeaderComponent' | 'onLoad' | 'onScroll'
+> {
   data: readonly Item[];
-  /** Mounts the visible rows over several tasks, instead of in the first frame. */
+  /** Renders the title, and the first `sectionCount` of the two sections that follow it. */
+  renderHeader(sectionCount: number): ReactElement;
+  /** Mounts the header and the visible rows over several tasks, instead of in the first frame. */
   isIncremental: boolean;
 }
 
@@ -19,15 +24,18 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onLoad' | '
  * would render all of them to fill its viewport. So it is unmounted while its container has no
  * size, and returns at the same scroll offset.
  */
-export function VirtualList<Item>({ isIncremental, ...props }: VirtualListProps<Item>): ReactNode {
+export function VirtualList<Item>({
+  renderHeader,
+  isIncremental,
+  ...props
+}: VirtualListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const { itemLimit, drawDistance, extendWindow } = useRenderWindow(
+  const { sectionCount, itemLimit, isTruncated, drawDistance, extendWindow } = useRenderWindow(
     props.data.length,
     isIncremental,
   );
-  const isTruncated = props.data.length > itemLimit;
 
   return (
     <View style={styles.container}>
@@ -39,6 +47,7 @@ export function VirtualList<Item>({ isIncremental, ...props }: VirtualListProps<
       {!isCollapsed && (
         <FlashList
           ref={listRef}
+          ListHeaderComponent={renderHeader(sectionCount)}
           drawDistance={drawDistance}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
