@@ -6,17 +6,14 @@ import type { Expense } from '../records/schema';
 import { normalizeText } from '../text/text';
 import { listExpensesByMonth } from './queries';
 
-const EXPENSES_PER_STEP = 1500;
-
 /** The normalized merchant and note of each expense, at the same index. */
 const getSearchIndex = memoizeByIdentity((expenses: readonly Expense[]): string[] => {
-  const normalizedTexts = new Map<string, string>();
-  const normalizeOnce = (text: string): string =>
-    getOrInsert(normalizedTexts, text, () => normalizeText(text));
-
+  const textsByMerchant = new Map<string | null, string>();
   return expenses.map(({ merchant, note }) => {
-    const merchantText = normalizeOnce(merchant ?? '');
-    return note === null ? merchantText : `${merchantText} ${normalizeOnce(note)}`;
+    const merchantText = getOrInsert(textsByMerchant, merchant, () =>
+      normalizeText(merchant ?? ''),
+    );
+    return note === null ? merchantText : `${merchantText} ${normalizeText(note)}`;
   });
 });
 
@@ -29,15 +26,10 @@ export function searchExpenses(expenses: readonly Expense[], query: string): rea
   return expenses.filter((_, index) => words.every((word) => searchIndex[index]?.includes(word)));
 }
 
-/** Builds the search index of every month, yielding between batches so that the caller can pause. */
+/** Builds the search index of every month, one month a step. */
 export function* prepareSearch(ledger: Ledger): Steps<void> {
-  let batchSize = 0;
-  for (const [month, shard] of ledger.tables.expenses) {
+  for (const month of ledger.tables.expenses.keys()) {
     listExpensesByMonth(ledger, getMonthRange(month as Month, 1)).forEach(getSearchIndex);
-    batchSize += shard.size;
-    if (batchSize >= EXPENSES_PER_STEP) {
-      batchSize = 0;
-      yield;
-    }
+    yield;
   }
 }

@@ -1,9 +1,10 @@
 import { buildLedger } from '../../test/support/ledger';
 import { buildMonthlyExpenses, TODAY } from '../../test/support/recommendations';
 import { getBriefing } from './briefing';
+import { createRuleContext } from './recommendations';
 
 function buildBriefing(values) {
-  return getBriefing(buildLedger(values), TODAY);
+  return getBriefing(createRuleContext(buildLedger(values), TODAY));
 }
 
 function listKinds(values) {

@@ -1,12 +1,12 @@
-import { type BudgetLine, getBudgetSummary, listBudgetWarnings } from '../budgets/summary';
+import { type BudgetLine, listBudgetWarnings } from '../budgets/summary';
 import type { Day } from '../calendar/day';
-import { addMonths, getMonthOfDay } from '../calendar/month';
+import { addMonths } from '../calendar/month';
 import { hasAnyExpense } from '../expenses/filters';
 import { getLeftToSpend } from '../incomes/leftToSpend';
-import { findRows, getUser, type Ledger } from '../ledger/ledger';
+import { findRows, type Ledger } from '../ledger/ledger';
 import { getReminderAlerts, listCostsDueSoon } from '../reminders/briefing';
 import { listRecommendations } from './recommendations';
-import type { Recommendation, RecommendationKind } from './rules/rule';
+import type { Recommendation, RecommendationKind, RuleContext } from './rules/rule';
 
 const MAX_RECOMMENDATION_COUNT = 3;
 /** A new or imported account has many of these, so the briefing shows one of each at a time. */
@@ -53,9 +53,8 @@ function selectRecommendations(
 }
 
 /** It accepts a partial ledger. */
-export function getBriefing(ledger: Ledger, today: Day): Briefing {
-  const month = getMonthOfDay(today, getUser(ledger).monthStartDay);
-  const summary = getBudgetSummary(ledger, month);
+export function getBriefing(context: RuleContext): Briefing {
+  const { ledger, today, month, budgets: summary } = context;
   const warnings = listBudgetWarnings(summary);
   // While a month has no limits, the briefing offers to copy those of the month before.
   const offeredBudgets =
@@ -64,7 +63,7 @@ export function getBriefing(ledger: Ledger, today: Day): Briefing {
     ({ categoryId }) => categoryId,
   );
 
-  const recommendations = selectRecommendations(listRecommendations(ledger, today), coveredIds);
+  const recommendations = selectRecommendations(listRecommendations(context), coveredIds);
   const hasNoAlerts =
     hasAnyExpense(ledger) &&
     warnings.length === 0 &&

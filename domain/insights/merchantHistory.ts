@@ -1,6 +1,6 @@
 import { countDaysBetween, type DayRange, isInRange } from '../calendar/day';
 import { getMonthRange, type Month } from '../calendar/month';
-import { groupBy } from '../collections/maps';
+import { groupBy, memoizeByIdentity } from '../collections/maps';
 import { isEverydayExpense, sumExpenses } from '../expenses/amounts';
 import { getUser, type Ledger } from '../ledger/ledger';
 import { listMerchants, type Merchant } from '../merchants/merchants';
@@ -44,6 +44,7 @@ export function listMerchantHistories(ledger: Ledger, month: Month): MerchantHis
 /** One expense for each purchase, in the given order: a split has its whole amount. No refunds. */
 export function mergeSplitParts(expenses: readonly Expense[]): Expense[] {
   const payments = expenses.filter(({ kind }) => kind !== 'refund');
+  if (payments.every(({ splitId }) => splitId === null)) return payments;
   const partsBySplitId = groupBy(payments, ({ splitId }) => splitId);
   return payments.flatMap((expense) => {
     if (expense.splitId === null) return expense;
@@ -53,16 +54,18 @@ export function mergeSplitParts(expenses: readonly Expense[]): Expense[] {
 }
 
 /** Its purchases, newest first, if there are several and they are a month apart. Otherwise none. */
-export function listMonthlyCharges({ expenses }: MerchantHistory): Expense[] {
-  const purchases = mergeSplitParts(expenses);
-  const isMonthly = purchases.every(({ date }, index) => {
-    const previous = purchases[index + 1];
-    if (!previous) return index > 0;
-    const dayCount = countDaysBetween(previous.date, date);
-    return dayCount >= MONTHLY_GAP_DAYS.min && dayCount <= MONTHLY_GAP_DAYS.max;
-  });
-  return isMonthly ? purchases : [];
-}
+export const listMonthlyCharges = memoizeByIdentity(
+  ({ expenses }: MerchantHistory): readonly Expense[] => {
+    const purchases = mergeSplitParts(expenses);
+    const isMonthly = purchases.every(({ date }, index) => {
+      const previous = purchases[index + 1];
+      if (!previous) return index > 0;
+      const dayCount = countDaysBetween(previous.date, date);
+      return dayCount >= MONTHLY_GAP_DAYS.min && dayCount <= MONTHLY_GAP_DAYS.max;
+    });
+    return isMonthly ? purchases : [];
+  },
+);
 
 /** Its total in each earlier month, without the expenses that a reminder made. */
 export function listUnscheduledTotals({ baseline }: MerchantHistory): number[] {

@@ -42,11 +42,10 @@ function compareByImpact(left: Recommendation, right: Recommendation): number {
   );
 }
 
-/** Deadlines first, then by `impactMinor`, without this month's dismissed ones. */
-export function listRecommendations(ledger: Ledger, today: Day): Recommendation[] {
+export function createRuleContext(ledger: Ledger, today: Day): RuleContext {
   const user = getUser(ledger);
   const month = getMonthOfDay(today, user.monthStartDay);
-  const context: RuleContext = {
+  return {
     ledger,
     today,
     month,
@@ -55,6 +54,11 @@ export function listRecommendations(ledger: Ledger, today: Day): Recommendation[
     merchants: listMerchantHistories(ledger, month),
     formatAmount: (amountMinor) => formatMoney(amountMinor, user),
   };
+}
+
+/** Deadlines first, then by `impactMinor`, without this month's dismissed ones. */
+export function listRecommendations(context: RuleContext): Recommendation[] {
+  const { ledger, month } = context;
   const dismissals = findRows(ledger, 'dismissals', 'month', month);
   const dismissedKeys = new Set(dismissals.map(({ recommendationKey }) => recommendationKey));
   return RULES.flatMap((applyRule) => applyRule(context))

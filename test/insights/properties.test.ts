@@ -9,7 +9,7 @@ import { listCategoryShares } from '@waypurse/domain/insights/categoryShares';
 import { getForecast } from '@waypurse/domain/insights/forecast';
 import { getHealthScore } from '@waypurse/domain/insights/healthScore';
 import { getRangeOfMonths } from '@waypurse/domain/insights/period';
-import { listRecommendations } from '@waypurse/domain/insights/recommendations';
+import { createRuleContext, listRecommendations } from '@waypurse/domain/insights/recommendations';
 import { getTrend } from '@waypurse/domain/insights/trend';
 import { rankMerchants } from '@waypurse/domain/merchants/spending';
 
@@ -142,8 +142,8 @@ test('Home gives the same answers on a partial ledger as on the whole one', () =
       getBudgetSummary(source, month),
       getHealthScore(source, today),
       getLeftToSpend(source, today),
-      getBriefing(source, today),
-      listRecommendations(source, today),
+      getBriefing(createRuleContext(source, today)),
+      listRecommendations(createRuleContext(source, today)),
     ];
 
     expect(getFigures(buildPartialLedger(ledger, addMonths(month, -3)))).toEqual(

@@ -1,4 +1,4 @@
-import { listRecommendations } from '@waypurse/domain/insights/recommendations';
+import { createRuleContext, listRecommendations } from '@waypurse/domain/insights/recommendations';
 
 import { buildLedger } from './ledger';
 
@@ -6,7 +6,9 @@ export const TODAY = '2026-06-10';
 
 /** The recommendations of one kind for a ledger built from `values`. */
 export function findRecommendations(kind, values) {
-  return listRecommendations(buildLedger(values), TODAY).filter((found) => found.kind === kind);
+  return listRecommendations(createRuleContext(buildLedger(values), TODAY)).filter(
+    (found) => found.kind === kind,
+  );
 }
 
 /** One expense on the 5th of each month, ending with that of `TODAY`. A null amount skips a month. */

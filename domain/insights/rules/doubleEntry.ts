@@ -21,7 +21,7 @@ function getSignature({ amountMinor, merchant, categoryId, note }: Expense): str
 
 function listCollisions(
   purchases: readonly Expense[],
-  getKey: (purchase: Expense) => string,
+  getKey: (purchase: Expense) => string | number,
 ): Expense[][] {
   return [...groupBy(purchases, getKey).values()].filter((group) => group.length > 1);
 }
@@ -32,8 +32,9 @@ function isFromOneStatement(group: readonly Expense[]): boolean {
 }
 
 function listRepeatedPurchases(purchases: readonly Expense[]): RepeatedPurchase[] {
-  // Grouping by day and amount first leaves few texts to normalize.
-  return listCollisions(purchases, ({ date, amountMinor }) => `${date}:${amountMinor}`)
+  // Grouping by amount and day first leaves few texts to normalize.
+  return listCollisions(purchases, ({ amountMinor }) => amountMinor)
+    .flatMap((group) => listCollisions(group, ({ date }) => date))
     .flatMap((group) => listCollisions(group, getSignature))
     .filter((group) => !isFromOneStatement(group))
     .flatMap((group) => {

@@ -1,4 +1,6 @@
 import { getBriefing } from '@waypurse/domain/insights/briefing';
+import { createRuleContext } from '@waypurse/domain/insights/recommendations';
+import type { RuleContext } from '@waypurse/domain/insights/rules/rule';
 import { SOON_DAY_COUNT } from '@waypurse/domain/reminders/briefing';
 import { type ReactNode, useDeferredValue } from 'react';
 
@@ -15,7 +17,12 @@ import { BudgetWarnings } from './BudgetWarnings';
 export function Briefing(): ReactNode {
   // After a save, the totals and the new row are painted before the rules run again.
   const ledger = useDeferredValue(useLedger());
-  const { warnings, recommendations, hasNoAlerts } = getBriefing(ledger, useToday());
+  return <BriefingItems context={createRuleContext(ledger, useToday())} />;
+}
+
+/** A component of its own, so that React can yield between building `context` and using it. */
+function BriefingItems({ context }: { context: RuleContext }): ReactNode {
+  const { warnings, recommendations, hasNoAlerts } = getBriefing(context);
   return (
     <>
       {hasNoAlerts && (

@@ -1,4 +1,4 @@
-import { listRecommendations } from '@waypurse/domain/insights/recommendations';
+import { createRuleContext, listRecommendations } from '@waypurse/domain/insights/recommendations';
 import type { ReactNode } from 'react';
 
 import { useToday } from '@/data/clock';
@@ -7,6 +7,6 @@ import { useLedger } from '@/data/ledger';
 import { Recommendations } from '../Recommendations';
 
 export function RecommendationsSection(): ReactNode {
-  const recommendations = listRecommendations(useLedger(), useToday());
+  const recommendations = listRecommendations(createRuleContext(useLedger(), useToday()));
   return <Recommendations recommendations={recommendations} />;
 }
