@@ -1,9 +1,9 @@
 import { formatInteger } from '../text/text';
 import { StatementError } from './StatementError';
 
-const MAX_MEGABYTES = 20;
+const MAX_MEGABYTES = 25;
 export const MAX_STATEMENT_BYTES = MAX_MEGABYTES * 1024 * 1024;
-export const MAX_STATEMENT_ROWS = 100_000;
+export const MAX_STATEMENT_ROWS = 200_000;
 const MAX_COLUMN_COUNT = 200;
 
 const ADVICE = 'Download a shorter period, such as one year at a time.';

@@ -70,8 +70,8 @@ test.each([
   ['a header alone', 'Date,Description,Amount', /no transactions/],
   ['a truncated OFX file', SGML.slice(0, -60), /cut short/],
   ['a QIF file of trades', '!Type:Invst\nD3/14/26\nNBuy\nT100\n^', /investment/],
-  ['too many bytes', Buffer.alloc(MAX_STATEMENT_BYTES + 1), /20 MB.*shorter period/],
-  ['too many rows', '1,2\n'.repeat(MAX_STATEMENT_ROWS + 1), /100,000 rows.*shorter period/],
+  ['too many bytes', Buffer.alloc(MAX_STATEMENT_BYTES + 1), /25 MB.*shorter period/],
+  ['too many rows', '1,2\n'.repeat(MAX_STATEMENT_ROWS + 1), /200,000 rows.*shorter period/],
 ])('%s is refused with what to bring instead', (_kind, content, message) => {
   expect(() => parseTable(content)).toThrow(message);
 });
