@@ -1,7 +1,7 @@
 /** A long computation that yields often, so that its caller can handle input between two steps. */
 export type Steps<Result> = Generator<void, Result, void>;
 
-const ITEMS_PER_STEP = 100;
+const ITEMS_PER_STEP = 25;
 
 export function* forEachInSteps<Item>(
   items: Iterable<Item>,

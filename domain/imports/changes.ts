@@ -73,6 +73,7 @@ export function* buildImportChanges(
   const { plan } = draft;
   const { minorDigits, currency } = getUser(ledger);
   const rows = plan.rows.filter((row) => isIncluded(row, edits));
+  yield;
   const rowChanges = yield* mapInSteps(rows, (row) => {
     const { id, date, merchant, note } = row;
     // Another phone may have raised the account's decimals since the plan was made.
@@ -92,11 +93,9 @@ export function* buildImportChanges(
       ...row.extras,
     });
   });
-  return [
-    buildImportRow(importId, draft),
-    ...buildParents(plan, rows, edits, currency),
-    ...rowChanges,
-  ];
+  return [buildImportRow(importId, draft), ...buildParents(plan, rows, edits, currency)].concat(
+    rowChanges,
+  );
 }
 
 export function countImportedRows(ledger: Ledger, importId: string): number {

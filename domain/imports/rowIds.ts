@@ -11,12 +11,16 @@ const UNSTABLE_CHARACTERS = /[^a-z0-9\u0370-\u1fff\u3040-\ud7ff]+/gi;
  */
 export function createRowIdFactory(accountName: string): (row: StatementRow) => string {
   const accountKey = normalizeText(accountName);
-  const countsByContent = new Map<string, number>();
+  // Keyed by an id, which the plan holds anyway, instead of by one more string for each row.
+  const countsByFirstId = new Map<string, number>();
   return ({ date, amount, text }) => {
     const names = `${text.account}${text.party}`.replace(UNSTABLE_CHARACTERS, '').toLowerCase();
     const content = `${date} ${amount} ${names}`;
-    const index = countsByContent.get(content) ?? 0;
-    countsByContent.set(content, index + 1);
-    return deriveId('statement-row', accountKey, content, index);
+    const deriveRowId = (index: number): string =>
+      deriveId('statement-row', accountKey, content, index);
+    const firstId = deriveRowId(0);
+    const index = countsByFirstId.get(firstId) ?? 0;
+    countsByFirstId.set(firstId, index + 1);
+    return index === 0 ? firstId : deriveRowId(index);
   };
 }

@@ -14,7 +14,7 @@ import { Mutex } from './Mutex';
 import { getEntryAction, type QueueEntry, type RejectedEntry, serializeAction } from './queueEntry';
 import { runInSlices, yieldIfBusy } from './scheduling';
 
-const WRITES_PER_JOB_ENTRY = 500;
+const WRITES_PER_JOB_ENTRY = 250;
 
 /** A function is called with the whole, current ledger, after every earlier commit has finished. */
 export type ChangeSource = readonly Change[] | ((ledger: Ledger) => readonly Change[]);

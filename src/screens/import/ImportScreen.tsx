@@ -10,7 +10,7 @@ import { ActivityStep } from './steps/ActivityStep';
 import { DoneStep } from './steps/DoneStep';
 import { QuestionStep } from './steps/QuestionStep';
 import { StartStep } from './steps/StartStep';
-import { useImportFlow } from './useImportFlow';
+import { type ImportFlow, useImportFlow } from './useImportFlow';
 
 export function ImportScreen(): ReactNode {
   const navigation = useNavigation();
@@ -30,7 +30,12 @@ export function ImportScreen(): ReactNode {
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
-  if (activity) return <ActivityStep {...activity} />;
+  // Unmounting `StageStep` releases its memoized elements, which hold every row of the file.
+  return activity ? <ActivityStep {...activity} /> : <StageStep flow={flow} />;
+}
+
+function StageStep({ flow }: { flow: ImportFlow }): ReactNode {
+  const { stage } = flow;
   switch (stage.name) {
     case 'start':
       return <StartStep flow={flow} />;

@@ -6,7 +6,7 @@ import {
   type StatementFile,
 } from '@waypurse/domain/imports/draft';
 import type { ImportPlan } from '@waypurse/domain/imports/plan';
-import { type ReviewEdits, NO_EDITS, sumIncludedRows } from '@waypurse/domain/imports/review';
+import { type ReviewEdits, NO_EDITS } from '@waypurse/domain/imports/review';
 import { assertByteCount } from '@waypurse/domain/statements/limits';
 import { readTable } from '@waypurse/domain/statements/readTable';
 import { StatementError } from '@waypurse/domain/statements/StatementError';
@@ -44,7 +44,7 @@ export interface ImportFlow {
   pickFile(): void;
   applyChoices(file: StatementFile, choices: ImportChoices): void;
   changeAccount(draft: ImportDraft): void;
-  saveDraft(draft: ImportDraft, plan: ImportPlan): void;
+  saveDraft(draft: ImportDraft, plan: ImportPlan, totals: StatementTotals): void;
   restartFlow(): void;
 }
 
@@ -90,7 +90,11 @@ export function useImportFlow(): ImportFlow {
     else setStage({ name: 'account', file });
   }
 
-  async function commitDraft(draft: ImportDraft, plan: ImportPlan): Promise<void> {
+  async function commitDraft(
+    draft: ImportDraft,
+    plan: ImportPlan,
+    totals: StatementTotals,
+  ): Promise<void> {
     const label = 'Importing';
     const showProgress = (progress: number): void => setActivity({ label, progress });
     await startActivity({ label, progress: 0 });
@@ -100,7 +104,7 @@ export function useImportFlow(): ImportFlow {
     );
     await commitJob(`Import ${draft.file.name}`, changes, showProgress);
     haptics.play('success');
-    setStage({ name: 'done', importId, totals: sumIncludedRows(plan, edits) });
+    setStage({ name: 'done', importId, totals });
   }
 
   return {
@@ -112,7 +116,7 @@ export function useImportFlow(): ImportFlow {
     pickFile: () => runTask(openFile),
     applyChoices: (file, choices) => runTask(() => showDraft(file, choices)),
     changeAccount: ({ file, choices }) => setStage({ name: 'account', file, choices }),
-    saveDraft: (draft, plan) => runTask(() => commitDraft(draft, plan)),
+    saveDraft: (draft, plan, totals) => runTask(() => commitDraft(draft, plan, totals)),
     restartFlow: () => {
       clearFailure();
       setStage({ name: 'start' });

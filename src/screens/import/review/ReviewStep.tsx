@@ -139,7 +139,7 @@ export function ReviewStep({ flow, draft, plan }: ReviewStepProps): ReactNode {
       <ImportBar
         rowCount={countRows(totals)}
         failure={flow.failure}
-        onImport={() => flow.saveDraft(draft, plan)}
+        onImport={() => flow.saveDraft(draft, plan, totals)}
       />
     </Stack>
   );
