@@ -15,6 +15,8 @@ export interface Credentials {
 }
 
 export interface AuthApi {
+  /** Rejects unless the server and its database answer. */
+  checkHealth(): Promise<unknown>;
   signUp(details: Credentials & { currency: string }): Promise<SessionResponse>;
   /** A valid `refreshToken` exempts this phone from the limit that others' guesses can exhaust. */
   signIn(credentials: Credentials & { refreshToken?: string }): Promise<SessionResponse>;

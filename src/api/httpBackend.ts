@@ -19,6 +19,7 @@ export function createAuthApi(send: Transport): AuthApi {
   const post = (url: string, data: object): Promise<void> =>
     requestNoContent(send, { method: 'POST', url, data });
   return {
+    checkHealth: () => requestJson<{ status: string }>(send, 'status', { url: '/health' }),
     signUp: (details) => requestSession('/auth/signup', details),
     signIn: (credentials) => requestSession('/auth/login', credentials),
     refreshSession: (refreshToken) => requestSession('/auth/refresh', { refreshToken }),

@@ -71,6 +71,11 @@ export class Session {
     await this.startSession(await this.authApi.signUp(details));
   }
 
+  /** Rejects if a sign-in could not reach the server now. */
+  async checkServer(): Promise<void> {
+    await this.authApi.checkHealth();
+  }
+
   requestResetCode(email: string): Promise<void> {
     return this.authApi.requestResetCode(email);
   }

@@ -57,6 +57,28 @@ test('"Use password" is disabled offline, where sign-in could not succeed', asyn
   expect(screen.getByRole('button', { name: 'Use password' })).toBeDisabled();
 });
 
+test('"Use password" opens sign-in', async () => {
+  const { phone } = await signInWithLock();
+  await leaveForTwoMinutes(phone);
+  await answerPrompt(phone, 'failed');
+
+  await phone.pressButton('Use password');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});
+
+test('"Use password" stays on the unlock screen while the server is down', async () => {
+  const { phone } = await signInWithLock();
+  await leaveForTwoMinutes(phone);
+  await answerPrompt(phone, 'failed');
+  phone.disconnectServer();
+
+  await phone.pressButton('Use password');
+
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled();
+});
+
 test('the app switcher shows no figure', async () => {
   const { phone } = await signInWithLock();
 

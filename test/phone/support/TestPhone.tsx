@@ -58,6 +58,11 @@ export class TestPhone {
     this.setConnected(false);
   }
 
+  /** The phone still has a network. */
+  disconnectServer() {
+    this.link.setConnected(false);
+  }
+
   goOnline() {
     this.setConnected(true);
   }

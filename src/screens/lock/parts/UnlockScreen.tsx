@@ -1,5 +1,5 @@
 import { formatCount } from '@waypurse/domain/text/text';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { MAX_FAILURE_COUNT } from '@/auth/AppLock';
@@ -7,6 +7,7 @@ import { useLock, useLockState } from '@/auth/LockProvider';
 import { useSession } from '@/auth/SessionProvider';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
+import { useExclusiveTask } from '@/components/feedback/useExclusiveTask';
 import { useBackButton } from '@/components/overlays/useBackButton';
 import { useIsConnected } from '@/device/useIsConnected';
 
@@ -17,10 +18,18 @@ export function UnlockScreen(): ReactNode {
   const lock = useLock();
   const { failureCount, isPrompting } = useLockState();
   const remainingAttempts = formatCount(MAX_FAILURE_COUNT - failureCount, 'try', 'tries');
-  // Sign-in has no way back to this screen, so going there offline would lock the user out.
   const isConnected = useIsConnected();
+  const [isCheckingServer, setIsCheckingServer] = useState(false);
+  const { failure, runTask } = useExclusiveTask(() => setIsCheckingServer(false));
   // Back would otherwise close a hidden sheet or screen.
   useBackButton(true, () => BackHandler.exitApp());
+
+  /** Sign-in has no way back to this screen, so going there without a server locks the user out. */
+  async function openSignIn(): Promise<void> {
+    setIsCheckingServer(true);
+    await session.checkServer();
+    if (lock.state.getState().status === 'locked') await session.suspendSession('passwordRequired');
+  }
 
   return (
     <LockLayout
@@ -34,6 +43,7 @@ export function UnlockScreen(): ReactNode {
           message={`${remainingAttempts} left before you need your password.`}
         />
       )}
+      {failure !== null && <Banner tone="negative" message={failure} />}
       <Button
         icon="fingerprint"
         label="Unlock"
@@ -44,7 +54,8 @@ export function UnlockScreen(): ReactNode {
         variant="secondary"
         label="Use password"
         isDisabled={isPrompting || !isConnected}
-        onPress={() => session.suspendSession('passwordRequired')}
+        isBusy={isCheckingServer}
+        onPress={() => runTask(openSignIn)}
       />
     </LockLayout>
   );
