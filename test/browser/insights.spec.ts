@@ -56,10 +56,12 @@ test('the charts draw with no network once their code has been prefetched', asyn
   page,
   phone,
 }) => {
-  await expect(async () => {
-    const download = (await page.requests()).find((request) => request.url().endsWith('.wasm'));
-    await (await download.response()).finished();
-  }).toPass();
+  // The app is closed first, so that the download cannot finish before it is awaited.
+  await page.goto('about:blank');
+  await Promise.all([
+    page.waitForEvent('requestfinished', (request) => request.url().endsWith('.wasm')),
+    phone.restartApp(),
+  ]);
   await page.context().setOffline(true);
 
   await phone.openTab('Insights');
