@@ -33,8 +33,7 @@ function selectBatch(entries: readonly QueueEntry[]): QueueEntry[] {
   for (const entry of entries) {
     writeCount += entry.writes.length;
     length += getJsonLength(entry);
-    // A job's entries are large enough to go one at a time.
-    const fits = !entry.job && writeCount <= MAX_BATCH_WRITES && length <= MAX_BATCH_LENGTH;
+    const fits = writeCount <= MAX_BATCH_WRITES && length <= MAX_BATCH_LENGTH;
     if (batch[0] && !(fits && entry.minorDigits === batch[0].minorDigits)) break;
     batch.push(entry);
   }

@@ -61,6 +61,21 @@ test('a job that was stored offline arrives whole after a restart', async () => 
   expect(await context.fetchServerRows('expenses')).toHaveLength(1200);
 });
 
+test('the entries of a job share a request', async () => {
+  const { phone } = context;
+  await addHistory(phone, 1000);
+  await phone.sync();
+  expect(phone.requestedUrls.filter((url) => url === '/batch')).toHaveLength(1);
+});
+
+test('a job that is too large for one request arrives whole', async () => {
+  const { phone } = context;
+  await addHistory(phone, 4000);
+  await phone.sync();
+  expect(phone.requestedUrls.filter((url) => url === '/batch').length).toBeGreaterThan(1);
+  expect(await context.fetchServerRows('expenses')).toHaveLength(4000);
+});
+
 describe('with a year of history', () => {
   beforeEach(async () => {
     const { phone } = context;
