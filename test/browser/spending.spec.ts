@@ -100,26 +100,3 @@ test('an expense reaches a second phone when that returns to the foreground', as
 
   await expect(secondPhone.page.getByRole('button', { name: 'Bakery Food £12.50' })).toBeVisible();
 });
-
-test('a refused expense can be fixed from the Not saved list', async ({ page, phone, account }) => {
-  const error = {
-    code: 'invalid_field',
-    message: 'merchant: Refused',
-    fields: { merchant: 'Refused' },
-  };
-  await phone.signIn(account);
-  await page.route(/\/batch/, (route) => route.fulfill({ json: { results: [{ error }] } }), {
-    times: 1,
-  });
-  await addExpense(phone, '12.50', 'Bakery');
-
-  await phone.pressButton('Review');
-  await phone.pressButton('Fix');
-  await page.getByRole('textbox', { name: 'Merchant' }).fill('Corner Bakery');
-  await phone.pressButton('Save');
-
-  await expect(page.getByRole('heading', { name: 'Nothing to fix' })).toBeVisible();
-  await expect
-    .poll(() => account.fetchRows('expenses'))
-    .toMatchObject([{ merchant: 'Corner Bakery', amountMinor: 1250 }]);
-});

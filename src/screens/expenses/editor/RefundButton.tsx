@@ -32,7 +32,7 @@ export function RefundButton({ expenseId, onRefund }: RefundButtonProps): ReactN
   async function refundParts(refundedParts: Expense[]): Promise<void> {
     const [original] = refundedParts;
     if (!original || !(await requestClose())) return;
-    onRefund({ initial: getRefundValues(original, today, user), refundedParts });
+    onRefund({ initial: getRefundValues(original, today, user), initialParts: refundedParts });
   }
 
   function createOption(parts: Expense[]): Option<Expense[]> {

@@ -32,15 +32,17 @@ import { useToday } from '@/data/clock';
 import { useLedger, useUser } from '@/data/ledger';
 
 export interface PurchaseEditorProps extends EditorProps<'expenses'> {
-  /** The parts of a split, whose categories and amounts a new refund starts with. */
-  refundedParts?: readonly Expense[];
+  /** The parts whose categories and amounts the form starts with, instead of the stored ones. */
+  initialParts?: readonly Expense[];
+  /** The odometer reading that the form starts with, instead of the stored one. */
+  initialReading?: number | null;
 }
 
 export type PurchaseValues = RowDraft<'expenses'> & PurchaseDraft & VehicleExtraValues;
 
 /** A form for one whole purchase. `initial.id` may be that of any part of a split. */
 export function usePurchaseEditor(
-  { initial, refundedParts, onSaved }: PurchaseEditorProps,
+  { initial, initialParts, initialReading, onSaved }: PurchaseEditorProps,
   defaultCategoryId: string | undefined,
 ): RecordEditor<PurchaseValues> {
   const ledger = useLedger();
@@ -51,7 +53,7 @@ export function usePurchaseEditor(
     const isBlank = storedParts.length === 0 && initial?.amountMinor === undefined;
     const tripCurrency = isBlank ? findTripCurrency(ledger, initial?.eventId) : null;
     const row = createRowDraft('expenses', [storedParts[0], initial, { ...tripCurrency }]);
-    return createPurchaseDraft(row, refundedParts ?? storedParts, user);
+    return createPurchaseDraft(row, initialParts ?? storedParts, user);
   });
 
   /** The purchase as one unsplit row. */
@@ -64,7 +66,7 @@ export function usePurchaseEditor(
     };
   }
 
-  const mainRow = storedParts.length > 1 ? storedParts[0] : initial;
+  const mainRow = storedParts.length > 1 && !initialParts ? storedParts[0] : initial;
   return useRecordEditor(
     'expenses',
     { initial: mainRow, onSaved },
@@ -76,7 +78,11 @@ export function usePurchaseEditor(
           amountMinor !== null && splitId === null && formatMoney(amountMinor, user),
         ),
       defaults: { date: today, categoryId: defaultCategoryId },
-      getExtraValues: (row) => ({ ...initialDraft, ...getVehicleExtraValues(ledger, row) }),
+      getExtraValues: (row) => ({
+        ...initialDraft,
+        ...getVehicleExtraValues(ledger, row),
+        ...(initialReading !== undefined && { reading: initialReading }),
+      }),
       toRow: getWholeRow,
       buildChanges: (save, values, current) => [
         // The commit validates each row, so a blank required field is reported there.

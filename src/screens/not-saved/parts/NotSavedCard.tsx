@@ -8,14 +8,11 @@ import { requestConfirmation } from '@/components/overlays/confirm';
 import { CardRow } from '@/components/rows/CardRow';
 import type { NotSavedItem } from '@/data/sync';
 
-import { hasEditor, openEditor } from './editors';
+import { createEditorOpener } from './editors';
 
 export function NotSavedCard({ item }: { item: NotSavedItem }): ReactNode {
   const { label, rejection, writes } = item;
-  const [write] = writes;
-  // An editor saves one id, which an expense shares with its odometer reading.
-  const hasOneId = writes.every(({ row }) => row.id === write?.row.id);
-  const isFixable = hasOneId && write && write.op !== 'delete' && hasEditor(write.table);
+  const openEditor = createEditorOpener(writes);
   const dismissItem = (): Promise<boolean> => reportOutcome(item.dismiss());
 
   async function confirmDismissal(): Promise<void> {
@@ -42,13 +39,8 @@ export function NotSavedCard({ item }: { item: NotSavedItem }): ReactNode {
           label="Try again"
           onPress={() => reportOutcome(item.retry())}
         />
-        {isFixable && (
-          <Button
-            isCompact
-            icon="pencil"
-            label="Fix"
-            onPress={() => openEditor(write.table, write.row, dismissItem)}
-          />
+        {openEditor && (
+          <Button isCompact icon="pencil" label="Fix" onPress={() => openEditor(dismissItem)} />
         )}
       </Inline>
     </CardRow>

@@ -1,5 +1,7 @@
+import { parsePurchaseAction } from '@waypurse/domain/expenses/purchaseAction';
 import type { Row } from '@waypurse/domain/records/schema';
 import type { TableName } from '@waypurse/domain/records/tableNames';
+import type { Action } from '@waypurse/domain/writes/write';
 import type { ComponentType } from 'react';
 
 import type { EditorProps } from '@/components/forms/useRecordEditor';
@@ -18,14 +20,13 @@ import { TimelineEntryEditor } from '@/screens/timeline/TimelineEntryEditor';
 import { ReadingEditor } from '@/screens/vehicles/ReadingEditor';
 import { VehicleEditor } from '@/screens/vehicles/VehicleEditor';
 
-/** The editor in which a refused row of each table is fixed. */
+/** The editor in which a refused row of each table is fixed. An expense's takes more than a row. */
 const EDITORS: { [Table in TableName]?: ComponentType<EditorProps<Table>> } = {
   attachments: AttachmentEditor,
   budgets: BudgetEditor,
   categories: CategoryEditor,
   contributions: ContributionEditor,
   events: EventEditor,
-  expenses: ExpenseEditor,
   incomes: IncomeEditor,
   'mileage-logs': ReadingEditor,
   reminders: ReminderEditor,
@@ -35,15 +36,27 @@ const EDITORS: { [Table in TableName]?: ComponentType<EditorProps<Table>> } = {
   vehicles: VehicleEditor,
 };
 
-export function hasEditor(table: TableName): boolean {
-  return table in EDITORS;
-}
+/** Opens an editor that is filled in with a refused action. */
+type EditorOpener = (onSaved: () => void) => void;
 
-export function openEditor<Table extends TableName>(
+function createRowOpener<Table extends TableName>(
   table: Table,
   initial: Partial<Row<Table>>,
-  onSaved: () => void,
-): void {
+): EditorOpener | null {
   const Editor: ComponentType<EditorProps<Table>> | undefined = EDITORS[table];
-  if (Editor) openSheet(Editor, { initial, onSaved });
+  return Editor ? (onSaved) => openSheet(Editor, { initial, onSaved }) : null;
+}
+
+/** Null if no editor can hold all that `action` saves. */
+export function createEditorOpener(action: Action): EditorOpener | null {
+  const purchase = parsePurchaseAction(action);
+  if (purchase) {
+    const { main: initial, parts: initialParts, reading: initialReading } = purchase;
+    return (onSaved) =>
+      openSheet(ExpenseEditor, { initial, initialParts, initialReading, onSaved });
+  }
+  const [first] = action;
+  if (!first || first.op === 'delete') return null;
+  const hasOneId = action.every(({ row }) => row.id === first.row.id);
+  return hasOneId ? createRowOpener(first.table, first.row) : null;
 }
