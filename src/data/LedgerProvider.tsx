@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { EMPTY_LEDGER, getUser, type Ledger } from '@waypurse/domain/ledger/ledger';
+import { EMPTY_LEDGER, type Ledger } from '@waypurse/domain/ledger/ledger';
 import type { TableName } from '@waypurse/domain/records/tableNames';
 import { createContext, type ReactNode, startTransition, use, useEffect, useState } from 'react';
 
@@ -16,21 +16,23 @@ interface LedgerProviderProps {
   children: ReactNode;
 }
 
-/** A commit is urgent. What a sync brings is not, unless it changes the scale of amounts. */
-function isUrgentChange(shown: LedgerState, latest: LedgerState): boolean {
-  return (
-    latest.confirmed === shown.confirmed ||
-    getUser(latest.visible).minorDigits !== getUser(shown.visible).minorDigits
-  );
+/** Never returns an older state than it has returned before. */
+function useShownState(isDeferred: boolean): LedgerState | null | undefined {
+  const latest = useQuery(ledgerQuery).data;
+  const [deferred, setDeferred] = useState(latest);
+  useEffect(() => startTransition(() => setDeferred(latest)), [latest]);
+
+  // Not merged with `deferred`: React forgets a set during render while a transition is pending on it.
+  const [urgent, setUrgent] = useState<LedgerState | null>(null);
+  const shown = urgent ?? deferred;
+  if (!isDeferred && shown && latest && shown.revision < latest.urgentRevision) setUrgent(latest);
+  else if (urgent && deferred && urgent.revision <= deferred.revision) setUrgent(null);
+  return shown;
 }
 
 /** Do not nest these: React would re-render the inner one's consumers whenever the outer changes. */
 export function LedgerProvider({ isDeferred, children }: LedgerProviderProps): ReactNode {
-  const latest = useQuery(ledgerQuery).data;
-  const [shown, setShown] = useState(latest);
-  const isOutdated = shown && latest && shown !== latest;
-  if (isOutdated && !isDeferred && isUrgentChange(shown, latest)) setShown(latest);
-  useEffect(() => startTransition(() => setShown(latest)), [latest]);
+  const shown = useShownState(isDeferred);
   const otherTables = useLedgerWithoutExpenses(shown?.visible ?? EMPTY_LEDGER);
   if (!shown) return null;
   return (

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ErrorDetail } from '@waypurse/domain/api/contract';
 import type { Day } from '@waypurse/domain/calendar/day';
 import { addMonths, getCalendarMonth, type Month } from '@waypurse/domain/calendar/month';
-import { EMPTY_LEDGER, type Ledger } from '@waypurse/domain/ledger/ledger';
+import { EMPTY_LEDGER, getUser, type Ledger } from '@waypurse/domain/ledger/ledger';
 import { isDerivedId } from '@waypurse/domain/records/ids';
 
 import type { Cursors, LedgerCache } from './LedgerCache';
@@ -27,6 +27,25 @@ function isIndependentOfHistory(entry: QueueEntry, firstLoadedMonth: Month): boo
         (table !== 'expenses' || String(row.date) >= addMonths(firstLoadedMonth, 1)),
     )
   );
+}
+
+/** A change to the queue is urgent. What a sync brings is not, unless it rescales the amounts. */
+function createNextState(
+  previous: LedgerState | null,
+  confirmed: Ledger,
+  visible: Ledger,
+): LedgerState {
+  const revision = (previous?.revision ?? 0) + 1;
+  const isUrgent =
+    !previous ||
+    previous.confirmed === confirmed ||
+    getUser(previous.visible).minorDigits !== getUser(visible).minorDigits;
+  return {
+    confirmed,
+    visible,
+    revision,
+    urgentRevision: isUrgent ? revision : previous.urgentRevision,
+  };
 }
 
 /** The visible ledger before and after a commit. */
@@ -87,7 +106,7 @@ export class LedgerStore {
     await this.publishQueueChange(preview);
   }
 
-  async rejectEntry(entry: QueueEntry, rejection: ErrorDetail): Promise<RejectedEntry> {
+  async rejectEntry(entry: QueueEntry, rejection: ErrorDetail): Promise<RejectedEntry | null> {
     const rejected = await this.queue.rejectEntry(entry, rejection);
     await this.publishQueueChange();
     return rejected;
@@ -129,10 +148,13 @@ export class LedgerStore {
   }
 
   private async publishState(confirmed: Ledger | null, visible?: Ledger): Promise<void> {
-    const state = confirmed && {
-      confirmed,
-      visible: visible ?? (await overlayQueue(confirmed, this.queue.entries)),
-    };
+    const state =
+      confirmed &&
+      createNextState(
+        this.getState(),
+        confirmed,
+        visible ?? (await overlayQueue(confirmed, this.queue.entries)),
+      );
     this.queryClient.setQueryData(ledgerQuery.queryKey, state);
     this.queryClient.setQueryData(queueQuery.queryKey, this.queue.entries);
   }

@@ -8,6 +8,10 @@ export interface LedgerState {
   confirmed: Ledger;
   /** `confirmed` with the queue laid over it. Screens show this. */
   visible: Ledger;
+  /** Higher in each later state. */
+  revision: number;
+  /** The last revision that a focused screen must show at once, instead of in a transition. */
+  urgentRevision: number;
 }
 
 export interface SyncActivity {
