@@ -51,6 +51,11 @@ test('a cost has the reading that was saved with it', () => {
   expect(parseChanges(emptyLedger, changes).reading).toBe(20_440);
 });
 
+test('the last of several saves is the one that is parsed', () => {
+  const changes = [save, updateRow('expenses', purchase.id, { amountMinor: 3500 })];
+  expect(parseChanges(emptyLedger, changes).main.amountMinor).toBe(3500);
+});
+
 test('a cleared reading is null', () => {
   const changes = [save, deleteRow('mileage-logs', purchase.id)];
   expect(parseChanges(emptyLedger, changes).reading).toBeNull();

@@ -18,15 +18,16 @@ function getReading({ op, row }: Write): number | null {
 /** The purchase that `action` saves, or null if it changes anything besides one purchase. */
 export function parsePurchaseAction(action: Action): TypedPurchase | null {
   const [first] = action;
-  if (first?.table !== 'expenses' || first.op === 'delete') return null;
-  const main = first.row as Expense;
-  const partIds = [main.id, ...listSecondaryPartIds(main.id)];
-  const readingWrite = action.find(
-    ({ table, row }) => table === 'mileage-logs' && row.id === main.id,
-  );
-  const otherWrites = action.filter((write) => write !== readingWrite);
+  if (first?.table !== 'expenses') return null;
+  const mainId = first.row.id;
+  const partIds = [mainId, ...listSecondaryPartIds(mainId)];
+  const isReading = ({ table, row }: Write): boolean =>
+    table === 'mileage-logs' && row.id === mainId;
+  const readingWrite = action.findLast(isReading);
+  const otherWrites = action.filter((write) => !isReading(write));
   if (otherWrites.some(({ table }) => table !== 'expenses')) return null;
 
+  // A later write to a row replaces an earlier one.
   const writesById = new Map(otherWrites.map((write) => [write.row.id, write]));
   // A save that splits or joins a purchase writes or deletes every id that a part can have.
   const hasEveryPart = partIds.every((id) => writesById.has(id));
@@ -35,6 +36,8 @@ export function parsePurchaseAction(action: Action): TypedPurchase | null {
   const parts = [...writesById.values()].flatMap(({ op, row }) =>
     op === 'delete' ? [] : (row as Expense),
   );
+  const [main] = parts;
+  if (main?.id !== mainId) return null;
   return {
     main,
     parts: hasEveryPart ? parts : undefined,

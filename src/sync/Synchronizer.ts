@@ -108,7 +108,7 @@ export class Synchronizer {
       for (const { entry, rejection } of batch.outcomes) {
         if (rejection) {
           const rejected = await this.store.rejectEntry(entry, rejection);
-          for (const listener of this.rejectionListeners) listener(rejected);
+          if (rejected) this.rejectionListeners.forEach((listener) => listener(rejected));
         } else {
           this.acceptedEntryIds.add(entry.id);
         }

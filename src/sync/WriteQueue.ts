@@ -2,6 +2,7 @@ import type { ErrorDetail } from '@waypurse/domain/api/contract';
 
 import type { EncryptedStorage } from './EncryptedStorage';
 import type { QueueEntry, RejectedEntry } from './queueEntry';
+import { createRejectedEntry } from './rejection';
 
 const ENTRY_PREFIX = 'queue/';
 
@@ -50,9 +51,13 @@ export class WriteQueue {
     this.entries = [...this.entries, ...entries];
   }
 
-  async rejectEntry(entry: QueueEntry, rejection: ErrorDetail): Promise<RejectedEntry> {
-    // It leaves its job, whose last entry will not outlive it.
-    const rejected = { ...entry, job: undefined, rejection };
+  /** Returns null, having removed the entry, if there is nothing in it for the user to fix. */
+  async rejectEntry(entry: QueueEntry, rejection: ErrorDetail): Promise<RejectedEntry | null> {
+    const rejected = createRejectedEntry(this.entries, entry, rejection);
+    if (!rejected) {
+      await this.removeEntries([entry.id]);
+      return null;
+    }
     await this.storage.writeValue(ENTRY_PREFIX + entry.id, rejected);
     this.entries = this.entries.map((other) => (other.id === entry.id ? rejected : other));
     return rejected;

@@ -21,6 +21,8 @@ export interface QueueEntry {
   job?: Job;
   /** Set when the server refused it. It is then kept for the user, and not sent again. */
   rejection?: ErrorDetail;
+  /** Of a refused entry: the later entries whose writes were appended to its own. */
+  includedEntryIds?: string[];
 }
 
 export type RejectedEntry = QueueEntry & { rejection: ErrorDetail };

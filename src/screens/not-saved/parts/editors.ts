@@ -56,7 +56,8 @@ export function createEditorOpener(action: Action): EditorOpener | null {
       openSheet(ExpenseEditor, { initial, initialParts, initialReading, onSaved });
   }
   const [first] = action;
-  if (!first || first.op === 'delete') return null;
-  const hasOneId = action.every(({ row }) => row.id === first.row.id);
-  return hasOneId ? createRowOpener(first.table, first.row) : null;
+  const last = action.findLast(({ table }) => table === first?.table);
+  if (!last || last.op === 'delete') return null;
+  const hasOneId = action.every(({ row }) => row.id === last.row.id);
+  return hasOneId ? createRowOpener(last.table, last.row) : null;
 }
