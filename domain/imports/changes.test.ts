@@ -1,4 +1,4 @@
-import { applyChanges, buildLedger } from '../../test/support/ledger';
+import { applyActions, applyChanges, buildLedger, stampChanges } from '../../test/support/ledger';
 import {
   buildChanges,
   buildDraft,
@@ -7,7 +7,7 @@ import {
 } from '../../test/support/statements';
 import { listRows } from '../ledger/ledger';
 import { DEFAULT_CATEGORIES } from '../records/defaultCategories';
-import { buildUndoChanges } from './changes';
+import { buildUndoChanges, listPastImports } from './changes';
 import { NO_EDITS, setCategoryId, setIncluded, setInflowKind } from './review';
 import { suggestAccountName } from './savedLayout';
 
@@ -109,9 +109,32 @@ describe('undo', () => {
     expect([listMerchants(ledger), listRows(ledger, 'incomes')]).toEqual([['Kiosk'], []]);
   });
 
+  test('deletes the import itself', () => {
+    expect(listRows(undoLastImport(importFiles([COFFEE])), 'imports')).toEqual([]);
+  });
+
   test('lets the file be imported again', () => {
     const ledger = importStatement(undoLastImport(importFiles([COFFEE])), [HEADER, COFFEE]);
     expect(listMerchants(ledger)).toEqual(['Kiosk']);
+  });
+});
+
+describe('an undo on another phone, after only the first row has arrived', () => {
+  const empty = buildLedger();
+  const writes = stampChanges(
+    empty,
+    buildChanges(empty, buildDraft(empty, [HEADER, COFFEE, FARE])),
+  );
+  const undone = undoLastImport(applyActions(empty, writes.slice(0, 2)));
+
+  test('removes the import from the past imports', () => {
+    expect(listPastImports(undone)).toEqual([]);
+  });
+
+  test('lets the rows that arrive later be undone too', () => {
+    const finished = applyActions(undone, writes.slice(2));
+    const [{ id }] = listPastImports(finished);
+    expect(listMerchants(applyChanges(finished, buildUndoChanges(finished, id)))).toEqual([]);
   });
 });
 

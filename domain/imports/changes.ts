@@ -1,22 +1,29 @@
 import { groupBy } from '../collections/maps';
 import { mapInSteps, type Steps } from '../collections/steps';
-import { findRows, getUser, type Ledger } from '../ledger/ledger';
+import { findRow, findRows, getUser, type Ledger } from '../ledger/ledger';
 import { scaleAmount } from '../money/amount';
 import { MAX_NAME_LENGTH } from '../records/fields';
+import type { StatementImport } from '../records/schema';
 import { sumRows } from '../statements/totals';
-import { type Change, createRow, deleteRow } from '../writes/changes';
+import { type Change, createRow, deleteRow, updateRow } from '../writes/changes';
 import type { ImportDraft } from './draft';
 import { getStatementAmount, type ImportPlan, type PlannedRow } from './plan';
 import { type ReviewEdits, getCategoryId, getKind, isIncluded } from './review';
-import { findAccountSuffix, getLayoutKey, serializeLayout } from './savedLayout';
+import { findAccountSuffix, getLayoutKey, listImports, serializeLayout } from './savedLayout';
 import { toStorableText } from './storableText';
 
 const MILE_CURRENCIES = ['GBP', 'USD'];
 
-function buildImportRow(importId: string, { file, choices, statement }: ImportDraft): Change {
+function buildImportRow(importId: string, { file, choices }: ImportDraft): Change {
   return createRow('imports', importId, {
     fileName: toStorableText(file.name, MAX_NAME_LENGTH) ?? 'Statement',
     accountName: choices.accountName,
+  });
+}
+
+/** The job's last change, so that other phones can tell when all of its rows have arrived. */
+function buildLayoutChange(importId: string, { file, choices, statement }: ImportDraft): Change {
+  return updateRow('imports', importId, {
     layoutKey: getLayoutKey(file.table),
     layout: serializeLayout({
       ...statement.conventions,
@@ -95,7 +102,12 @@ export function* buildImportChanges(
   });
   return [buildImportRow(importId, draft), ...buildParents(plan, rows, edits, currency)].concat(
     rowChanges,
+    buildLayoutChange(importId, draft),
   );
+}
+
+function isFullySynced({ layoutKey }: StatementImport): boolean {
+  return layoutKey !== null;
 }
 
 export function countImportedRows(ledger: Ledger, importId: string): number {
@@ -105,10 +117,23 @@ export function countImportedRows(ledger: Ledger, importId: string): number {
   );
 }
 
-/** The import's own row goes last, as deleting it would detach the rows that are left. */
+/** Newest first, without one that was undone while its rows were still arriving. */
+export function listPastImports(ledger: Ledger): StatementImport[] {
+  return listImports(ledger).filter(
+    (pastImport) => isFullySynced(pastImport) || countImportedRows(ledger, pastImport.id) > 0,
+  );
+}
+
+/**
+ * Deleting the import's own row detaches the rows that are left. So it goes last, and it stays if
+ * another phone has yet to send some, which can then be undone in turn.
+ */
 export function buildUndoChanges(ledger: Ledger, importId: string): Change[] {
   const deletions = (['expenses', 'incomes'] as const).flatMap((table) =>
     findRows(ledger, table, 'importId', importId).map(({ id }) => deleteRow(table, id)),
   );
-  return [...deletions, deleteRow('imports', importId)];
+  const pastImport = findRow(ledger, 'imports', importId);
+  return pastImport && isFullySynced(pastImport)
+    ? [...deletions, deleteRow('imports', importId)]
+    : deletions;
 }

@@ -1,4 +1,4 @@
-import { listImports } from '@waypurse/domain/imports/savedLayout';
+import { listPastImports } from '@waypurse/domain/imports/changes';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
@@ -12,7 +12,7 @@ import type { ImportFlow } from '../useImportFlow';
 import { PastImportRow } from './PastImportRow';
 
 export function StartStep({ flow }: { flow: ImportFlow }): ReactNode {
-  const pastImports = listImports(useLedger());
+  const pastImports = listPastImports(useLedger());
   return (
     <PanelScreen title="Import">
       {flow.failure !== null && (
