@@ -96,6 +96,36 @@ test('a long list survives a screen pushed over it', async ({ page, phone, accou
   expect(await rows.count()).toBeLessThan(50);
 });
 
+test.describe('a list that is searched and scrolled', () => {
+  test.beforeEach(async ({ page, phone, account }) => {
+    await account.seedRows('expenses', [
+      { merchant: 'Bakery' },
+      ...Array(60).fill({ merchant: 'Deli', date: '2020-03-01' }),
+    ]);
+    await phone.signIn(account);
+    await phone.openTab('Expenses');
+    await page.getByRole('searchbox').fill('deli');
+    await page.getByRole('button', { name: /^Deli/ }).first().hover();
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByRole('searchbox')).not.toBeInViewport();
+  });
+
+  test('returns to the top when its tab is tapped again', async ({ page, phone }) => {
+    await phone.openTab('Expenses');
+
+    await expect(page.getByRole('searchbox')).toBeInViewport();
+  });
+
+  test('shows this month from the top after Home’s See all', async ({ page, phone }) => {
+    await phone.openTab('Home');
+
+    await phone.pressButton('See all expenses');
+
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+    await expect(page.getByRole('searchbox')).toBeInViewport();
+  });
+});
+
 test('pushing a screen over a long list mounts none of its other rows', async ({
   page,
   phone,

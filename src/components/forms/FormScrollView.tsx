@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useRef } from 'react';
+import { createContext, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { type ScrollViewProps, type StyleProp, View, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -9,20 +9,27 @@ type RevealField = (field: View) => () => void;
 
 export const RevealFieldContext = createContext<RevealField | null>(null);
 
+export interface FormScrollHandle {
+  scrollToTop(): void;
+}
+
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'alwaysBounceVertical' | 'children'> {
   contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<FormScrollHandle>;
 }
 
 /** A scroll view that keeps the focused or invalid field visible when the keyboard shrinks it. */
 export function FormScrollView({
   contentStyle,
   children,
+  ref,
   ...props
 }: FormScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const revealedFieldRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: Infinity });
+  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }) }));
 
   function scrollToRevealedField(): void {
     if (!contentRef.current) return;

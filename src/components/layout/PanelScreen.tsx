@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 
-import { FormScrollView } from '../forms/FormScrollView';
+import { type FormScrollHandle, FormScrollView } from '../forms/FormScrollView';
 import { Panel, type PanelProps } from './Panel';
 import { ScreenBody } from './ScreenBody';
 import { ScreenFrame, useBottomPadding } from './ScreenFrame';
@@ -15,9 +16,11 @@ export interface PanelScreenProps extends Omit<PanelProps, 'children'> {
 /** A scrolling screen that opens with the panel. For an unbounded list, use `PanelList`. */
 export function PanelScreen({ panel, children, ...header }: PanelScreenProps): ReactNode {
   const paddingBottom = useBottomPadding();
+  const scrollRef = useRef<FormScrollHandle>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScreenFrame>
-      <FormScrollView contentStyle={{ paddingBottom }}>
+      <FormScrollView ref={scrollRef} contentStyle={{ paddingBottom }}>
         <Panel {...header}>{panel}</Panel>
         <ScreenBody>{children}</ScreenBody>
       </FormScrollView>

@@ -1,5 +1,6 @@
+import { useRoute, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRenderWindow } from './useRenderWindow';
@@ -36,6 +37,13 @@ export function VirtualList<Item>({
     props.data.length,
     isIncremental,
   );
+  useScrollToTop(listRef);
+  // A link to a screen that is already mounted gives it new params, and so other items.
+  const { params } = useRoute();
+  useEffect(() => {
+    scrollOffsetRef.current = 0;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [params]);
 
   return (
     <View style={styles.container}>

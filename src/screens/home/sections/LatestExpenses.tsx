@@ -16,7 +16,8 @@ const EXPENSE_COUNT = 3;
 export function LatestExpenses(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const { start } = getMonthRange(useCurrentMonth(), useUser().monthStartDay);
+  const month = useCurrentMonth();
+  const { start } = getMonthRange(month, useUser().monthStartDay);
   const expenses = listExpenses(useLedger(), { start, end: today }).slice(0, EXPENSE_COUNT);
   if (expenses.length === 0) return null;
   return (
@@ -27,7 +28,7 @@ export function LatestExpenses(): ReactNode {
           variant="text"
           label="See all"
           accessibleName="See all expenses"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Expenses' })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Expenses', params: { month } })}
         />
       }
     >
