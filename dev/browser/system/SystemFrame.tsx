@@ -9,7 +9,8 @@ import { usePrompts } from './promptStore';
 import { SystemPrompt } from './SystemPrompt';
 
 // Unlike a phone, a browser can search and copy the transparent text beneath the lock screen.
-const LOCKED_CONTENT_CSS = '#private-content[aria-hidden="true"] * { visibility: hidden }';
+// The property is inherited. A descendant selector would restyle every screen that a sheet hides.
+const LOCKED_CONTENT_CSS = '#private-content[aria-hidden="true"] { visibility: hidden }';
 
 /** Draws the operating system's prompts and notifications, always dark to set them apart. */
 export function SystemFrame({ children }: { children: ReactNode }): ReactNode {
