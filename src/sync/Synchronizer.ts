@@ -80,7 +80,7 @@ export class Synchronizer {
     clearTimeout(this.retryTimer);
     try {
       await this.store.loadHistory();
-      // The commit or the history that preceded this is rendered first.
+      // The history that has just loaded is rendered first.
       await yieldToEventLoop();
       this.publishActivity(true);
       await this.pullRows(await this.pushQueue());

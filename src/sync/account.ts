@@ -11,6 +11,7 @@ import { LedgerStore } from './LedgerStore';
 import { LedgerWriter } from './LedgerWriter';
 import { LocalValues } from './LocalValues';
 import { createQueryClient } from './queries';
+import { waitForPaint } from './scheduling';
 import { Synchronizer } from './Synchronizer';
 import { WriteQueue } from './WriteQueue';
 
@@ -79,7 +80,7 @@ export async function openAccount({
     store,
     createId,
     getTime,
-    onCommitted: synchronizer.requestSync,
+    onCommitted: () => void waitForPaint().then(synchronizer.requestSync),
   });
   const localValues = new LocalValues(storage);
   await Promise.all([store.loadRecent(getLocalDay(getTime())), localValues.loadValues()]);

@@ -1,6 +1,7 @@
 import type { Steps } from '@waypurse/domain/collections/steps';
 
 const TIME_SLICE_MS = 10;
+const PAINT_DELAY_MS = 50;
 
 /** Null once the event loop has turned, so that time spent waiting for I/O is not counted as work. */
 let currentSlice: { startTime: number; end: Promise<void> } | null = null;
@@ -8,6 +9,11 @@ let currentSlice: { startTime: number; end: Promise<void> } | null = null;
 /** Resolves in a later task, so that what the current one has changed is rendered first. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Resolves a few frames later. It is a timer, because a hidden app gets no animation frames. */
+export function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
 }
 
 function startSlice(): void {

@@ -7,6 +7,7 @@ import { SPENDING_ACTIONS } from './userActions';
 // The simulation never advances its timers, so a sync must start without one.
 jest.mock('@/sync/scheduling', () => ({
   ...jest.requireActual('@/sync/scheduling'),
+  waitForPaint: async () => {},
   yieldToEventLoop: async () => {},
 }));
 

@@ -123,3 +123,14 @@ test('a refused entry can be tried again', async () => {
   expect(phone.entries).toEqual([]);
   expect(await context.fetchServerRows('expenses')).toHaveLength(1);
 });
+
+test('a save is sent only after the frame that shows it', async () => {
+  const { phone } = context;
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
+  phone.goOffline();
+  await phone.addRow('expenses');
+  await jest.advanceTimersByTimeAsync(16);
+  expect(phone.requestedUrls).not.toContain('/batch');
+  await jest.advanceTimersByTimeAsync(100);
+  expect(phone.requestedUrls).toContain('/batch');
+});
