@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { ErrorDetail } from '@waypurse/domain/api/contract';
 import type { Day } from '@waypurse/domain/calendar/day';
 import { addMonths, getCalendarMonth, type Month } from '@waypurse/domain/calendar/month';
+import { FILE_TABLES } from '@waypurse/domain/files/fileRecord';
 import { EMPTY_LEDGER, getUser, type Ledger } from '@waypurse/domain/ledger/ledger';
 import { isDerivedId } from '@waypurse/domain/records/ids';
 
@@ -29,7 +30,14 @@ function isIndependentOfHistory(entry: QueueEntry, firstLoadedMonth: Month): boo
   );
 }
 
-/** A change to the queue is urgent. What a sync brings is not, unless it rescales the amounts. */
+/** An upload leaves its queue as soon as its row is pulled, so that row must take its place at once. */
+function changesFiles(previous: Ledger, next: Ledger): boolean {
+  return (
+    !previous.partial && FILE_TABLES.some((table) => previous.tables[table] !== next.tables[table])
+  );
+}
+
+/** A change to the queue is urgent. A pull is not, unless it changes files or rescales the amounts. */
 function createNextState(
   previous: LedgerState | null,
   confirmed: Ledger,
@@ -39,6 +47,7 @@ function createNextState(
   const isUrgent =
     !previous ||
     previous.confirmed === confirmed ||
+    changesFiles(previous.confirmed, confirmed) ||
     getUser(previous.visible).minorDigits !== getUser(visible).minorDigits;
   return {
     confirmed,

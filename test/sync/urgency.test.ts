@@ -1,6 +1,9 @@
 /** Which of the store's states a focused screen must render at once. */
+import { LedgerDraft } from '@waypurse/domain/ledger/LedgerDraft';
+
 import { createAccountApi } from '@/api/httpBackend';
 
+import { buildRow } from '../support/ledger';
 import { setUpPhones } from './setUpPhones';
 
 const context = setUpPhones();
@@ -27,5 +30,14 @@ test('a pull that rescales the amounts is urgent', async () => {
   const { revision } = getState();
   await createAccountApi(context.otherPhone.account.send).changeCurrency('KWD');
   await context.phone.sync();
+  expect(getState().urgentRevision).toBeGreaterThan(revision);
+});
+
+test('a pull that brings a file’s row is urgent', async () => {
+  const { revision, confirmed } = getState();
+  const draft = new LedgerDraft(confirmed);
+  draft.putRow('attachments', buildRow('attachments'));
+  const { store } = context.phone.account;
+  await store.storePull({ ...store.getPullState(), confirmed: draft.toLedger() }, []);
   expect(getState().urgentRevision).toBeGreaterThan(revision);
 });
