@@ -40,6 +40,7 @@ test('acceptance check 8: a monthly bill due 5 March, marked done, is next due 5
   await phone.pressButton('Mark done');
 
   await expect(page.getByRole('button', { name: /^Water Sun 5 Apr/ })).toBeVisible();
+  await expect.poll(() => account.fetchRows('expenses')).toHaveLength(1);
   const reminders = await account.fetchRows('reminders');
   expect(reminders.filter(({ status }) => status === 'pending')).toMatchObject([
     { dueAt: '2026-04-05T08:00:00.000Z' },

@@ -13,7 +13,7 @@ async function selectCurrency({ page }: BrowserPhone, code: string) {
     .getByRole('dialog')
     .getByRole('button', { name: /^Currency/ })
     .click();
-  await page.getByPlaceholder('Search').fill(code);
+  await page.getByRole('dialog').getByRole('searchbox').fill(code);
   await page.getByRole('radio', { name: code }).click();
 }
 
